@@ -9,6 +9,7 @@ interface StoreProduct {
 
 /** The functions that modules/tip-store defines in Swift and in Kotlin. */
 interface TipStoreModule {
+  /** False while the device is offline, or when the store refuses payments from it. */
   canMakePayments(): Promise<boolean>;
   /** Resolves in no particular order and omits the identifiers that the store does not know. */
   getProducts(productIds: readonly string[]): Promise<StoreProduct[]>;
