@@ -21,11 +21,12 @@ async function listBatchKeys(keyValueStore: KeyValueStore): Promise<string[]> {
   return (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(BATCH_KEY_PREFIX));
 }
 
-async function findNextBatchIndex(keyValueStore: KeyValueStore): Promise<number> {
+/** Returns 0 when there is no batch. */
+async function findHighestBatchIndex(keyValueStore: KeyValueStore): Promise<number> {
   return (await listBatchKeys(keyValueStore))
     .map((key) => Number(key.slice(BATCH_KEY_PREFIX.length)))
     .filter(Number.isSafeInteger)
-    .reduce((nextIndex, index) => Math.max(nextIndex, index + 1), 0);
+    .reduce((highestIndex, index) => Math.max(highestIndex, index), 0);
 }
 
 export async function openAttemptLog(keyValueStore: KeyValueStore): Promise<AttemptLog> {
@@ -39,7 +40,7 @@ export async function openAttemptLog(keyValueStore: KeyValueStore): Promise<Atte
   async function writeOldestAttempts(): Promise<void> {
     const text = serializeValue({ attempts: attempts.slice(0, BATCH_SIZE) });
     while (reservedBatchKey === null) {
-      const index = nextBatchIndex ?? (await findNextBatchIndex(keyValueStore));
+      const index = nextBatchIndex ?? (await findHighestBatchIndex(keyValueStore));
       nextBatchIndex = index + 1;
       const key = `${BATCH_KEY_PREFIX}${index}`;
       // A run with a read-only head may have used this key. Equal text means that a run was

@@ -33,7 +33,7 @@ export interface StatsData {
 }
 
 export interface HeadData {
-  /** The lowest batch index that may be unused, or null if it must be found from the key list. */
+  /** Where the search for an unused batch key starts. Null means at the highest stored index. */
   nextBatchIndex: number | null;
   attempts: Attempt[];
 }
@@ -74,7 +74,11 @@ function parseFields<Output>(schema: Schema<Output>, input: unknown): Output {
 }
 
 const countSchema = createIntegerSchema(0);
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((text) => !Number.isNaN(Date.parse(text))),
+);
 const octavesSchema = createSubsetSchema(SELECTABLE_OCTAVES.piano);
 
 const practiceConfigSchema = v.object({
