@@ -1,0 +1,88 @@
+export const home = {
+  tagline: 'Interval ear training',
+  start: 'Start level {{number}}',
+  continue: 'Continue with level {{number}}',
+  completeTitle: 'Every star is yours!',
+  completeMessage: 'Keep your ear sharp in Practice.',
+};
+
+export const level = {
+  number: 'Level {{number}}',
+  title: {
+    unisonAndOctave: 'Unison and octave',
+    thirdAndFifth: 'Major 3rd and 5th',
+    thirdAndFourth: 'Minor 3rd and 4th',
+    secondAndSixth: 'Major 2nd and 6th',
+    secondAndSeventh: 'Minor 2nd and 7th',
+    firstFour: 'The first four',
+    addThirdAndFourth: 'Add minor 3rd and 4th',
+    addSecondAndSixth: 'Add major 2nd and 6th',
+    addSecondAndSeventh: 'Add minor 2nd and 7th',
+    allIntervals: 'All intervals',
+    everything: 'Grand finale',
+  },
+  allIntervals: 'All 13',
+  allIntervalsSpoken: 'All 13 intervals',
+  best: 'Best {{score}} of {{total}}',
+  lastPlayed: 'Last played {{date}}',
+};
+
+export const result = {
+  headline: {
+    noStars: 'Keep listening',
+    oneStar: 'Good start!',
+    twoStars: 'Well heard!',
+    threeStars: 'Excellent ear!',
+  },
+  toFirstStar_one: '{{count}} more correct answer earns the first star',
+  toFirstStar_other: '{{count}} more correct answers earn the first star',
+  toNextStar_one: '{{count}} more correct answer earns the next star',
+  toNextStar_other: '{{count}} more correct answers earn the next star',
+  allStars: 'You earned all three stars',
+  earned: 'Earned now',
+  score: 'Score',
+  best: 'Your best',
+  newBest: 'New best',
+  noMistakesTitle: 'No mistakes',
+  noMistakesMessage: 'You named every interval correctly.',
+  nextLevel: 'Next level',
+};
+
+export const quiz = {
+  leave: 'Leave level',
+  end: 'End',
+  progress: 'Question {{number}} of {{total}}',
+  practiceCount: '{{correct}} of {{attempts}} correct',
+  questionNumber: 'Question {{number}}',
+  play: 'Play',
+  prompt: 'Which interval is this?',
+  playHint: 'Play it as often as you like',
+  next: 'Next',
+  seeResult: 'See result',
+  correctAnswer: 'Correct answer',
+  yourAnswer: 'Your answer',
+  announceCorrect: 'Correct. {{interval}}: {{notes}}.',
+  announceIncorrect: 'Not quite. {{interval}}: {{notes}}. You answered {{answer}}.',
+  soundErrorHelp: 'Your answers so far are saved. Close other apps that use sound, then try again.',
+  leaveTitle: 'Leave this level?',
+  leaveMessage: 'Your answers count in Statistics, but stars need all 20 questions.',
+  leaveConfirm: 'Leave',
+  leaveCancel: 'Keep going',
+};
+
+export const explanation = {
+  correct: 'Correct',
+  incorrect: 'Not quite',
+  size: { asc: '{{size}}, ascending', desc: '{{size}}, descending', harm: '{{size}}, together' },
+  melodicUnison: 'The same note twice',
+  harmonicUnison: 'Both notes are the same pitch, so you hear just one',
+  hearAgain: 'Hear again',
+  firstNote: 'First note: {{note}}',
+  secondNote: 'Second note: {{note}}',
+  lowerNote: 'Lower note: {{note}}',
+  upperNote: 'Upper note: {{note}}',
+  picture: 'Picture',
+  showBoth: 'Staff and instrument',
+  showStaff: 'Large staff',
+  showInstrument: { piano: 'Large keyboard', guitar: 'Large fretboard' },
+};
