@@ -12,16 +12,19 @@ export const NOTE_RANGES: Record<Instrument, { lowestMidi: number; highestMidi: 
   guitar: { lowestMidi: 40, highestMidi: 76 },
 };
 
+/** The scientific octave numbers that the recordings cover. */
+export type Octave = 2 | 3 | 4 | 5 | 6 | 7;
+
 /** The octaves that contain a low note for each of the 13 intervals. */
-export const SELECTABLE_OCTAVES: Record<InstrumentChoice, readonly number[]> = {
+export const SELECTABLE_OCTAVES: Record<InstrumentChoice, readonly Octave[]> = {
   piano: [2, 3, 4, 5, 6],
   guitar: [2, 3, 4],
   both: [2, 3, 4],
 };
 
-/** Returns the scientific octave number: MIDI 60 is in octave 4. */
-export function getOctave(midi: number): number {
-  return Math.floor(midi / SEMITONES_PER_OCTAVE) - 1;
+/** Returns the octave of a recorded note: MIDI 60 is in octave 4. */
+export function getOctave(midi: number): Octave {
+  return (Math.floor(midi / SEMITONES_PER_OCTAVE) - 1) as Octave;
 }
 
 /** Drops the octaves that `instrument` lacks. An empty result means any octave. */

@@ -1,7 +1,7 @@
 import { fromSemitones } from '@tonaljs/interval';
 import { fromMidi, fromMidiSharps, get as parseNote, transpose } from '@tonaljs/note';
 import { calculateSum, getItemAt } from './collections';
-import { getOctave } from './instruments';
+import { getOctave, type Octave } from './instruments';
 import { getSemitoneCount, type Interval } from './intervals';
 import { orderByDirection, type Question } from './questions';
 
@@ -12,7 +12,7 @@ export type Accidental = 'flat' | 'natural' | 'sharp';
 export interface SpelledNote {
   letter: Letter;
   accidental: Accidental;
-  octave: number;
+  octave: Octave;
   midi: number;
 }
 
