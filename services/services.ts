@@ -1,0 +1,15 @@
+import type { Random } from '../domain/random';
+import type { AccessibilityService } from './accessibility/accessibilityService';
+import type { SamplePlayer } from './audio/samplePlayer';
+import type { KeyValueStore } from './storage/keyValueStore';
+import type { TipStore } from './tips/tipStore';
+
+/** What an entry point hands to the app. */
+export interface Services {
+  accessibility: AccessibilityService;
+  keyValueStore: KeyValueStore;
+  samplePlayer: SamplePlayer;
+  tipStore: TipStore;
+  random: Random;
+  getCurrentDate(): Date;
+}
