@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AnimatedView, POP_ANIMATION } from '../../../../components/ui/AnimatedView';
+import { Icon, type IconName } from '../../../../components/ui/Icon';
+import { Row } from '../../../../components/ui/Row';
+import { SegmentedControl } from '../../../../components/ui/SegmentedControl';
+import { Text } from '../../../../components/ui/Text';
+import type { Question } from '../../../../domain/questions';
+import { SPACING } from '../../../../theme/tokens';
+import { PICTURE_MODES, type PictureMode } from '../pictureLayout';
+
+interface VerdictHeaderProps {
+  question: Question;
+  isCorrect: boolean;
+  pictureMode: PictureMode;
+  onPictureModeChange: (mode: PictureMode) => void;
+}
+
+/** A longer name does not fit beside the toggle at the title size. */
+const MAX_TITLE_LENGTH = 13;
+
+export function VerdictHeader({
+  question,
+  isCorrect,
+  pictureMode,
+  onPictureModeChange,
+}: VerdictHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const verdict = isCorrect ? 'correct' : 'incorrect';
+  const name = t(`interval.name.${question.interval}`);
+  const modes: Record<PictureMode, { label: string; icon: IconName }> = {
+    both: { label: t('explanation.showBoth'), icon: 'view-agenda' },
+    staff: { label: t('explanation.showStaff'), icon: 'music-note' },
+    instrument: {
+      label: t(`explanation.showInstrument.${question.instrument}`),
+      icon: question.instrument === 'piano' ? 'piano' : 'grid-on',
+    },
+  };
+
+  return (
+    <Row wrap gap={SPACING.xs}>
+      <View style={styles.titles}>
+        <Row gap={SPACING.xs}>
+          <AnimatedView animation={POP_ANIMATION}>
+            <Icon isInline name={isCorrect ? 'check-circle' : 'cancel'} size={16} color={verdict} />
+          </AnimatedView>
+          <Text grow variant="label" weight="semibold" color={verdict}>
+            {t(`explanation.${verdict}`)}
+          </Text>
+        </Row>
+        <Text isHeading variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+          {name}
+        </Text>
+      </View>
+      <SegmentedControl
+        label={t('explanation.picture')}
+        options={PICTURE_MODES}
+        value={pictureMode}
+        onChange={onPictureModeChange}
+        getLabel={(mode) => modes[mode].label}
+        getIcon={(mode) => modes[mode].icon}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,56 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { QuizState } from '../../../store/quizStore';
+import type { ScreenProps } from '../../navigation/routes';
+
+interface QuizExit {
+  isConfirming: boolean;
+  /** Does what the system's back action does. */
+  requestExit(): void;
+  cancelExit(): void;
+  goHome(): void;
+  /** Opens the level's result or the practice summary. */
+  showResult(): void;
+}
+
+/** Treats the close button, Android's back button and iOS's swipe alike. */
+export function useQuizExit(
+  navigation: ScreenProps<'Quiz'>['navigation'],
+  quiz: QuizState,
+): QuizExit {
+  const { plan, sessionStatistics, completion } = quiz;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [destination, setDestination] = useState<'home' | 'result' | null>(null);
+  const hasAnswers = quiz.questionIndex > 0 || quiz.answer !== null;
+  const hasResult = plan.mode === 'practice' || completion !== null;
+
+  usePreventRemove(destination === null && (hasResult || hasAnswers), () => {
+    quiz.stopSound();
+    if (hasResult) setDestination('result');
+    else setIsConfirming(true);
+  });
+
+  // Navigation waits for this effect, by which time the removal is no longer prevented.
+  useEffect(() => {
+    if (destination === null) return;
+    if (destination === 'home') {
+      navigation.popTo('Tabs', { screen: 'Home' });
+    } else if (plan.mode === 'practice') {
+      navigation.replace('PracticeSummary', { config: plan.config, sessionStatistics });
+    } else if (completion) {
+      navigation.replace('LevelResult', {
+        levelNumber: plan.levelNumber,
+        sessionStatistics,
+        ...completion,
+      });
+    }
+  }, [destination, plan, navigation, sessionStatistics, completion]);
+
+  return {
+    isConfirming: isConfirming && destination === null,
+    requestExit: navigation.goBack,
+    cancelExit: () => setIsConfirming(false),
+    goHome: () => setDestination('home'),
+    showResult: () => setDestination('result'),
+  };
+}
