@@ -4,7 +4,7 @@ const expoConfig = require('eslint-config-expo/flat');
 // A layer may import only from the layers after it.
 const LAYERS = [
   ['test'],
-  ['dev', 'scripts'],
+  ['dev', 'scripts', 'playwright.config.ts'],
   ['index.ts'],
   ['app'],
   ['components'],

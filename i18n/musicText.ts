@@ -27,7 +27,7 @@ export function createNoteText(t: TFunction, naming: NoteNaming): NoteText {
   const describeNote = ({ letter, accidental, octave }: SpelledNote): string =>
     t(`note.spoken.${accidental}`, {
       name: t(`note.spokenName.${naming}.${letter}`),
-      octave: t(`note.spokenOctave.${octave}`),
+      octave: t(`note.spokenOctave.octave${octave}`),
     });
 
   return {
@@ -36,7 +36,7 @@ export function createNoteText(t: TFunction, naming: NoteNaming): NoteText {
     getNameParts: ({ letter, accidental, octave }) => ({
       name: t(`note.name.${naming}.${letter}`),
       accidental,
-      octave: t(`note.octave.${naming}.${octave}`),
+      octave: t(`note.octave.${naming}.octave${octave}`),
     }),
     describeFret: ({ stringNumber, fret }, note) =>
       t(fret === 0 ? 'note.openString' : 'note.frettedString', {

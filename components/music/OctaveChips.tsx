@@ -24,7 +24,7 @@ export function OctaveChips({ instrument, octaves, onChange }: OctaveChipsProps)
         onPress={() => onChange([])}
       />
       {selectableOctaves.map((octave) => {
-        const name = t(`octave.name.${octave}`);
+        const name = t(`octave.name.octave${octave}`);
         return (
           <Chip
             key={octave}

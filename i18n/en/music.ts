@@ -1,6 +1,13 @@
 const LETTER_NAMES = { C: 'C', D: 'D', E: 'E', F: 'F', G: 'G', A: 'A', B: 'B' };
 const SOLFEGE_NAMES = { C: 'Do', D: 'Re', E: 'Mi', F: 'Fa', G: 'Sol', A: 'La', B: 'Si' };
-const OCTAVE_NUMBERS = { 2: '2', 3: '3', 4: '4', 5: '5', 6: '6', 7: '7' };
+const OCTAVE_NUMBERS = {
+  octave2: '2',
+  octave3: '3',
+  octave4: '4',
+  octave5: '5',
+  octave6: '6',
+  octave7: '7',
+};
 
 export const interval = {
   name: {

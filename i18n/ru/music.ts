@@ -77,25 +77,39 @@ export const instrument = { piano: 'Фортепиано', guitar: 'Гитара
 export const octave = {
   any: 'Любая',
   anySpoken: 'Любая октава',
-  name: { 2: 'Большая', 3: 'Малая', 4: 'Первая', 5: 'Вторая', 6: 'Третья', 7: 'Четвёртая' },
+  name: {
+    octave2: 'Большая',
+    octave3: 'Малая',
+    octave4: 'Первая',
+    octave5: 'Вторая',
+    octave6: 'Третья',
+    octave7: 'Четвёртая',
+  },
   spokenName: '{{name}} октава',
 };
 
 export const note = {
   name: { letters: LETTER_NAMES, solfege: SOLFEGE_NAMES },
   octave: {
-    letters: { 2: '2', 3: '3', 4: '4', 5: '5', 6: '6', 7: '7' },
-    solfege: { 2: 'бол.', 3: 'мал.', 4: '1 окт.', 5: '2 окт.', 6: '3 окт.', 7: '4 окт.' },
+    letters: { octave2: '2', octave3: '3', octave4: '4', octave5: '5', octave6: '6', octave7: '7' },
+    solfege: {
+      octave2: 'бол.',
+      octave3: 'мал.',
+      octave4: '1 окт.',
+      octave5: '2 окт.',
+      octave6: '3 окт.',
+      octave7: '4 окт.',
+    },
   },
   // A Russian voice has no unambiguous reading of the letter names, so it always speaks solfège.
   spokenName: { letters: SOLFEGE_NAMES, solfege: SOLFEGE_NAMES },
   spokenOctave: {
-    2: 'большой октавы',
-    3: 'малой октавы',
-    4: 'первой октавы',
-    5: 'второй октавы',
-    6: 'третьей октавы',
-    7: 'четвёртой октавы',
+    octave2: 'большой октавы',
+    octave3: 'малой октавы',
+    octave4: 'первой октавы',
+    octave5: 'второй октавы',
+    octave6: 'третьей октавы',
+    octave7: 'четвёртой октавы',
   },
   spoken: {
     natural: '{{name}} {{octave}}',

@@ -79,7 +79,7 @@ const timestampSchema = v.pipe(
   v.isoTimestamp(),
   v.check((text) => !Number.isNaN(Date.parse(text))),
 );
-const octavesSchema = createSubsetSchema(SELECTABLE_OCTAVES.piano);
+const octavesSchema = createSubsetSchema<number>(SELECTABLE_OCTAVES.piano);
 
 const practiceConfigSchema = v.object({
   intervals: v.fallback(createSubsetSchema(INTERVALS), []),

@@ -1,0 +1,25 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import serveFiles from 'serve-handler';
+
+export interface PreviewServer {
+  url: string;
+  close(): void;
+}
+
+/** Serves the output of `npm run build:preview` on a free loopback port. */
+export async function startPreviewServer(): Promise<PreviewServer> {
+  const server = createServer(
+    (request, response) => void serveFiles(request, response, { public: 'dev/dist' }),
+  );
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
+  return {
+    url: `http://127.0.0.1:${port}`,
+    close() {
+      server.close();
+      server.closeAllConnections();
+    },
+  };
+}
