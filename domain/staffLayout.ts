@@ -57,6 +57,7 @@ const ACCIDENTAL_GAP = LEDGER_LINE_OVERHANG + 0.15;
 /** Accidentals a seventh or more apart share a column. */
 const MIN_ALIGNED_ACCIDENTAL_DISTANCE = 3;
 const OTTAVA_SCALE = 0.7;
+const OTTAVA_GAP = 0.6;
 /** The smallest extent, which keeps the staff's size steady from question to question. */
 const MIN_TOP = -1.6;
 const MIN_BOTTOM = 5.8;
@@ -144,7 +145,10 @@ function listNoteGlyphs(notes: StaffNote[]): GlyphPlacement[] {
 function placeOttava(notes: StaffNote[]): StaffLayout['ottava'] {
   const bounds = listNoteGlyphs(notes).map(getGlyphBounds);
   const x = Math.min(...notes.map(({ head }) => head.x)) - 1;
-  const y = Math.min(0, ...bounds.map(({ top }) => top)) - 0.6;
+  const y = Math.min(
+    Math.min(0, ...bounds.map(({ top }) => top)) - OTTAVA_GAP,
+    ...notes.map(({ head }) => head.y - HIGHLIGHT_RADIUS - MARGIN),
+  );
   const notesEndX = Math.max(...bounds.map(({ right }) => right)) + LEDGER_LINE_OVERHANG;
   const sign: GlyphPlacement = { name: 'ottava', x, y, scale: OTTAVA_SCALE };
   return { sign, endX: Math.max(notesEndX, getGlyphBounds(sign).right + 1.2) };
