@@ -27,7 +27,7 @@ export const LIGHT_COLORS = {
   heroPanel: '#14438F',
   onHero: '#FFFFFF',
   whiteKey: '#FFFFFF',
-  blackKey: '#202124',
+  blackKey: '#17181A',
   keyOutline: '#80868B',
   keyLabel: '#5F6368',
   fretboard: '#5C4033',
