@@ -17,7 +17,10 @@ export interface Layout {
   contentWidth: number;
   /** True when the text is too large for side-by-side content, so rows become columns. */
   isStacked: boolean;
+  /** True when a list of cards fits two to a row. */
   hasTwoColumns: boolean;
+  /** True in landscape when two sections fit side by side. */
+  isWide: boolean;
   /** False when fixed headers and footers would leave too little height for the content. */
   hasFixedBars: boolean;
 }
@@ -28,14 +31,17 @@ export function useLayout(): Layout {
   const { fontScale } = useAccessibility();
   const availableWidth = width - insets.left - insets.right - 2 * SPACING.lg;
   const contentWidth = Math.min(availableWidth, MAX_CONTENT_WIDTH);
+  const isLandscape = width > height;
+  const hasTwoColumns = contentWidth / fontScale >= MIN_TWO_COLUMN_WIDTH;
   return {
     insets,
     fontScale,
     availableWidth,
     contentWidth,
-    isLandscape: width > height,
+    isLandscape,
     isStacked: contentWidth / fontScale < MIN_ROW_WIDTH,
-    hasTwoColumns: contentWidth / fontScale >= MIN_TWO_COLUMN_WIDTH,
+    hasTwoColumns,
+    isWide: isLandscape && hasTwoColumns,
     hasFixedBars: height / fontScale >= MIN_FIXED_BARS_HEIGHT,
   };
 }

@@ -27,14 +27,14 @@ export interface TextVariantStyle {
   fontSize: number;
   lineHeight: number;
   weight: FontWeight;
-  /** Only large headings, tab labels and labels inside drawings have a limit. */
+  /** Headings stop at the largest body size. Tab labels and labels in drawings stop sooner. */
   maxFontScale?: number;
 }
 
 export const TEXT_VARIANTS = {
-  display: { fontSize: 28, lineHeight: 36, weight: 'bold', maxFontScale: 1.5 },
-  title: { fontSize: 22, lineHeight: 28, weight: 'bold', maxFontScale: 1.9 },
-  heading: { fontSize: 18, lineHeight: 24, weight: 'bold', maxFontScale: 2.3 },
+  display: { fontSize: 28, lineHeight: 36, weight: 'bold', maxFontScale: 2 },
+  title: { fontSize: 22, lineHeight: 28, weight: 'bold', maxFontScale: 2.6 },
+  heading: { fontSize: 18, lineHeight: 24, weight: 'bold', maxFontScale: 3.2 },
   body: { fontSize: 16, lineHeight: 21, weight: 'regular' },
   label: { fontSize: 14, lineHeight: 18, weight: 'regular' },
   caption: { fontSize: 12, lineHeight: 16, weight: 'regular' },

@@ -5,13 +5,14 @@ import type { Interval } from '../../domain/intervals';
 import { useAccessibility } from '../../hooks/useAccessibility';
 
 export type TileSize = 'compact' | 'large';
+/** `short` has height for compact tiles only. `column` is a tall area that the tiles fill. */
+export type GridSpace = 'regular' | 'short' | 'column';
 
 interface IntervalGridProps {
   /** Smallest first. */
   intervals: readonly Interval[];
   width: number;
-  /** Uses the compact tile size even for a few intervals. */
-  isHeightLimited?: boolean;
+  space?: GridSpace;
   renderTile: (interval: Interval, size: TileSize) => ReactElement;
 }
 
@@ -24,18 +25,24 @@ const FAMILY_ROWS: Interval[][] = [
   ['m7', 'M7', 'P8'],
 ];
 const MAX_TWO_COLUMN_COUNT = 8;
+const MAX_SHORT_LIST_COUNT = 3;
 const MAX_LARGE_TILE_COUNT = 6;
 /** Widths at the default text size. */
 const MIN_THREE_COLUMN_WIDTH = 240;
 const MIN_TWO_COLUMN_WIDTH = 180;
 
-function arrangeRows(intervals: readonly Interval[], unscaledWidth: number): Interval[][] {
+function arrangeRows(
+  intervals: readonly Interval[],
+  unscaledWidth: number,
+  space: GridSpace,
+): Interval[][] {
   if (intervals.length > MAX_TWO_COLUMN_COUNT && unscaledWidth >= MIN_THREE_COLUMN_WIDTH) {
     return FAMILY_ROWS.map((row) => row.filter((interval) => intervals.includes(interval))).filter(
       (row) => row.length > 0,
     );
   }
-  const columnCount = unscaledWidth >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+  const isShortList = space === 'column' && intervals.length <= MAX_SHORT_LIST_COUNT;
+  const columnCount = unscaledWidth < MIN_TWO_COLUMN_WIDTH || isShortList ? 1 : 2;
   return createRange(0, Math.ceil(intervals.length / columnCount) - 1).map((rowIndex) =>
     intervals.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
@@ -44,14 +51,14 @@ function arrangeRows(intervals: readonly Interval[], unscaledWidth: number): Int
 export function IntervalGrid({
   intervals,
   width,
-  isHeightLimited,
+  space = 'regular',
   renderTile,
 }: IntervalGridProps): ReactElement {
   const { fontScale } = useAccessibility();
-  const size = isHeightLimited || intervals.length > MAX_LARGE_TILE_COUNT ? 'compact' : 'large';
+  const size = space === 'short' || intervals.length > MAX_LARGE_TILE_COUNT ? 'compact' : 'large';
   return (
     <View style={styles.grid}>
-      {arrangeRows(intervals, width / fontScale).map((row) => (
+      {arrangeRows(intervals, width / fontScale, space).map((row) => (
         <View key={row[0]} style={styles.row}>
           {row.map((interval) => renderTile(interval, size))}
         </View>

@@ -66,7 +66,7 @@ export function IntervalTile({
 
 const useStyles = createThemedStyles((colors) => ({
   tile: { flex: 1, justifyContent: 'center', paddingVertical: SPACING.xs, borderWidth: 1.5 },
-  compact: { minHeight: 48, borderRadius: RADIUS.md, paddingHorizontal: 2 },
+  compact: { minHeight: 48, borderRadius: RADIUS.md, paddingHorizontal: 1 },
   large: { minHeight: 76, borderRadius: RADIUS.lg, paddingHorizontal: SPACING.xs },
   icon: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
   answer: { borderColor: colors.divider, backgroundColor: colors.card },

@@ -70,7 +70,7 @@ export function Button(props: ButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   regular: {
-    minHeight: 52,
+    minHeight: 48,
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   compact: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 6,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.md,
   },

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
-import { IconLabel } from './IconLabel';
+import { Icon } from './Icon';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
@@ -11,7 +13,7 @@ interface ChipProps {
   onPress: () => void;
 }
 
-/** A checkbox in the shape of a pill, for a wrapping row. */
+/** A checkbox for a wrapping row. */
 export function Chip({ label, spokenLabel, isChecked, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
@@ -22,16 +24,15 @@ export function Chip({ label, spokenLabel, isChecked, onPress }: ChipProps): Rea
       onPress={onPress}
       style={[styles.chip, isChecked && styles.checked]}
     >
-      <IconLabel
-        isCentered
-        icon={isChecked ? 'check' : undefined}
-        iconSize={16}
-        variant="label"
-        weight={isChecked ? 'semibold' : 'medium'}
-        color={isChecked ? 'primary' : 'text'}
-      >
+      <Text variant="label" weight="medium" color={isChecked ? 'primary' : 'text'} align="center">
         {label}
-      </IconLabel>
+      </Text>
+      {isChecked && (
+        // In the corner, the mark leaves the chip's width unchanged, so the row does not rewrap.
+        <View style={styles.mark}>
+          <Icon isInline name="check" size={12} color="onPrimary" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -47,7 +48,15 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.xs,
     borderWidth: 1,
     borderColor: colors.outline,
-    borderRadius: RADIUS.xl,
+    borderRadius: RADIUS.md,
+  },
+  mark: {
+    position: 'absolute',
+    top: -3,
+    right: -3,
+    padding: 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.primary,
   },
   checked: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 }));

@@ -31,6 +31,6 @@ export function IconLabel({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   centeredIcon: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { useAccessibility } from '../../hooks/useAccessibility';
+import { hyphenateLongWords } from '../../i18n/hyphenation';
 import type { ColorName } from '../../theme/colors';
 import {
   FONT_FAMILIES,
@@ -12,7 +13,7 @@ import {
 import { useTheme } from '../../theme/useTheme';
 
 export interface TextProps {
-  children: ReactNode;
+  children: string | number;
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
@@ -42,13 +43,22 @@ export function Text(props: TextProps): ReactElement {
     useAccessibility();
   const variantStyle: TextVariantStyle = TEXT_VARIANTS[variant];
   const families = FONT_FAMILIES[weight ?? variantStyle.weight];
-  const scale = Math.min(manualFontScale, variantStyle.maxFontScale ?? Infinity);
+  const maxScale = variantStyle.maxFontScale ?? Infinity;
+  const scale = Math.min(manualFontScale, maxScale);
+  const text = String(children);
+  const displayedText = hyphenateLongWords(
+    text,
+    variantStyle.fontSize * Math.min(fontScale, maxScale),
+  );
+  const isHyphenated = displayedText !== text;
 
   return (
     <NativeText
       // iOS keeps the old measurements when the text size changes, unless the element remounts.
       key={fontScale}
       role={isHeading ? 'heading' : undefined}
+      aria-label={isHyphenated ? text : undefined}
+      android_hyphenationFrequency={isHyphenated ? 'normal' : 'none'}
       accessibilityLanguage={accessibilityLanguage}
       maxFontSizeMultiplier={variantStyle.maxFontScale}
       style={[
@@ -64,7 +74,7 @@ export function Text(props: TextProps): ReactElement {
         style,
       ]}
     >
-      {children}
+      {displayedText}
     </NativeText>
   );
 }

@@ -36,6 +36,7 @@ function Toast({ message, kind }: ToastContent): ReactElement {
   const icon = kind === 'error' ? 'error' : 'check-circle';
   return (
     <View
+      testID="toast"
       pointerEvents="none"
       style={[styles.toast, { top: insets.top + SPACING.sm, width: contentWidth }]}
     >

@@ -19,12 +19,11 @@ import { ResultHero } from './components/ResultHero';
 export function LevelResultScreen({ navigation, route }: ScreenProps<'LevelResult'>): ReactElement {
   const { levelNumber, sessionStatistics, isNewBest } = route.params;
   const { t } = useTranslation();
-  const { isStacked, isLandscape, hasTwoColumns } = useLayout();
+  const { isStacked, isWide } = useLayout();
   const { settings } = useSettings();
   const bestStars = getBestStars(useProgress(), levelNumber);
   const score = calculateTotal(sessionStatistics).correct;
   const hasNextLevel = levelNumber < LEVELS.length;
-  const isWide = isLandscape && hasTwoColumns;
   const startLevel = (number: number): void =>
     navigation.replace('Quiz', { mode: 'level', levelNumber: number });
 

@@ -28,8 +28,9 @@ const HORIZONTAL_PADDING = SPACING.md;
 /** At the default text size: the padding, header, note names, buttons and the gaps between them. */
 const HEIGHT_WITHOUT_PICTURES = 176;
 /** At the default text size. */
-const MIN_SIDE_BY_SIDE_WIDTH = 270;
+const MIN_SIDE_BY_SIDE_WIDTH = 260;
 const NAMES_WIDTH = 160;
+const MAX_NAMES_WIDTH_RATIO = 0.54;
 
 export const ExplanationPanel = memo(function ExplanationPanel(
   props: ExplanationPanelProps,
@@ -50,6 +51,7 @@ export const ExplanationPanel = memo(function ExplanationPanel(
     <View style={styles.panel}>
       <VerdictHeader
         question={question}
+        width={innerWidth}
         isCorrect={answer === question.interval}
         pictureMode={pictureMode}
         onPictureModeChange={onPictureModeChange}
@@ -57,7 +59,12 @@ export const ExplanationPanel = memo(function ExplanationPanel(
       <View style={styles.pictures}>
         {staff === 'besideNames' ? (
           <View style={styles.sideBySide}>
-            <View style={[styles.names, { width: NAMES_WIDTH * fontScale }]}>
+            <View
+              style={[
+                styles.names,
+                { width: NAMES_WIDTH * fontScale, maxWidth: innerWidth * MAX_NAMES_WIDTH_RATIO },
+              ]}
+            >
               <NoteNames question={question} />
               <IntervalCaption question={question} />
             </View>

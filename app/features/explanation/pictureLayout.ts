@@ -20,7 +20,7 @@ interface PictureSpace {
 /** The guitar's minimum gives each of the six strings a 24-point row. */
 const INSTRUMENT_HEIGHTS = {
   piano: { minimum: 104, combinedMaximum: 160, enlargedMinimum: 160, enlargedMaximum: 300 },
-  guitar: { minimum: 158, combinedMaximum: 194, enlargedMinimum: 194, enlargedMaximum: 326 },
+  guitar: { minimum: 158, combinedMaximum: 194, enlargedMinimum: 194, enlargedMaximum: 278 },
 } satisfies Record<Instrument, unknown>;
 
 export const MIN_STAFF_HEIGHT = 120;

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { getItemAt } from '../../../domain/collections';
 import { getHighMidi, orderByDirection, type Question } from '../../../domain/questions';
 import { useIsNoteSounding } from '../../../hooks/usePlayback';
@@ -10,6 +11,9 @@ export interface IntervalNoteProps {
   noteIndex: number;
 }
 
+/** False inside an example that is not the one being played, though it may share a pitch with it. */
+export const HighlightContext = createContext(true);
+
 /** Gives the note's colours and whether it is sounding, alike for its name and every picture. */
 export function useIntervalNote({ question, noteIndex }: IntervalNoteProps): {
   noteColors: NoteColors;
@@ -21,5 +25,6 @@ export function useIntervalNote({ question, noteIndex }: IntervalNoteProps): {
     getItemAt(midis, noteIndex),
     isMelodicUnison ? noteIndex : undefined,
   );
-  return { noteColors: getItemAt(NOTE_COLORS, noteIndex), isSounding };
+  const canHighlight = useContext(HighlightContext);
+  return { noteColors: getItemAt(NOTE_COLORS, noteIndex), isSounding: canHighlight && isSounding };
 }

@@ -1,9 +1,9 @@
-import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '../../../components/ui/Columns';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
-import { INTERVALS } from '../../../domain/intervals';
+import { INTERVALS, type Interval } from '../../../domain/intervals';
 import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useStores';
@@ -18,6 +18,7 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement 
   const { hasTwoColumns } = useLayout();
   const { samplePlayer } = useServices();
   const { defaultInstrument } = useSettings().settings;
+  const [activeInterval, setActiveInterval] = useState<Interval | null>(null);
   const cardCount = useDeferredValue(INTERVALS.length, FIRST_FRAME_CARD_COUNT);
   useEffect(() => () => samplePlayer.releasePlayers(), [samplePlayer]);
 
@@ -28,7 +29,13 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement 
       </Text>
       <Columns columnCount={hasTwoColumns ? 2 : 1} gap={SPACING.md}>
         {INTERVALS.slice(0, cardCount).map((interval) => (
-          <GuideCard key={interval} interval={interval} instrument={defaultInstrument} />
+          <GuideCard
+            key={interval}
+            interval={interval}
+            instrument={defaultInstrument}
+            isActive={interval === activeInterval}
+            onActivate={setActiveInterval}
+          />
         ))}
       </Columns>
     </Screen>

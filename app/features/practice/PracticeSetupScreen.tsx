@@ -26,7 +26,7 @@ import { IntervalPicker } from './components/IntervalPicker';
 export function PracticeSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isLandscape, hasTwoColumns, isStacked } = useLayout();
+  const { isWide, isStacked } = useLayout();
   const { settings, updateSettings } = useSettings();
   const config = getPracticeConfig(settings);
   const error = findPracticeConfigError(config);
@@ -59,46 +59,49 @@ export function PracticeSetupScreen(): ReactElement {
   );
 
   return (
-    <Screen isTab title={t('practice.title')} footer={footer}>
-      <Columns columnCount={isLandscape && hasTwoColumns ? 2 : 1} gap={SPACING.md}>
+    <Screen isTab title={t('practice.title')} footer={isWide ? undefined : footer}>
+      <Columns columnCount={isWide ? 2 : 1} gap={SPACING.md}>
         <IntervalPicker
           intervals={config.intervals}
           onChange={(intervals) => updateConfig({ intervals })}
         />
-        <Card style={styles.card}>
-          <Field title={t('practice.direction')}>
-            <Row wrap gap={6}>
-              {DIRECTIONS.map((direction) => (
-                <Chip
-                  key={direction}
-                  label={t(`direction.short.${direction}`)}
-                  isChecked={config.directions.includes(direction)}
-                  onPress={() =>
-                    updateConfig({
-                      directions: toggleItem(DIRECTIONS, config.directions, direction),
-                    })
-                  }
-                />
-              ))}
-            </Row>
-          </Field>
-          <Field title={t('practice.instrument')}>
-            <SegmentedControl
-              label={t('practice.instrument')}
-              options={INSTRUMENT_CHOICES}
-              value={config.instrument}
-              onChange={(instrument) => updateConfig({ instrument })}
-              getLabel={(instrument) => t(`instrument.${instrument}`)}
-            />
-          </Field>
-          <Field title={t('practice.octaves')}>
-            <OctaveChips
-              instrument={config.instrument}
-              octaves={config.octaves}
-              onChange={(octaves) => updateConfig({ octaves })}
-            />
-          </Field>
-        </Card>
+        <View style={styles.field}>
+          <Card style={styles.card}>
+            <Field title={t('practice.direction')}>
+              <Row wrap gap={6}>
+                {DIRECTIONS.map((direction) => (
+                  <Chip
+                    key={direction}
+                    label={t(`direction.short.${direction}`)}
+                    isChecked={config.directions.includes(direction)}
+                    onPress={() =>
+                      updateConfig({
+                        directions: toggleItem(DIRECTIONS, config.directions, direction),
+                      })
+                    }
+                  />
+                ))}
+              </Row>
+            </Field>
+            <Field title={t('practice.instrument')}>
+              <SegmentedControl
+                label={t('practice.instrument')}
+                options={INSTRUMENT_CHOICES}
+                value={config.instrument}
+                onChange={(instrument) => updateConfig({ instrument })}
+                getLabel={(instrument) => t(`instrument.${instrument}`)}
+              />
+            </Field>
+            <Field title={t('practice.octaves')}>
+              <OctaveChips
+                instrument={config.instrument}
+                octaves={config.octaves}
+                onChange={(octaves) => updateConfig({ octaves })}
+              />
+            </Field>
+          </Card>
+          {isWide && footer}
+        </View>
       </Columns>
     </Screen>
   );

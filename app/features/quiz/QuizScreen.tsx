@@ -58,13 +58,13 @@ export function QuizScreen({ navigation, route }: ScreenProps<'Quiz'>): ReactEle
               />
             )
           }
-          renderAnswers={(width, isHeightLimited) => (
+          renderAnswers={(width, space) => (
             <AnswerGrid
               intervals={quiz.intervals}
               correctInterval={question.interval}
               answer={answer}
               width={width}
-              isHeightLimited={isHeightLimited}
+              space={space}
               onAnswer={handleAnswer}
             />
           )}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../../../components/ui/Card';
 import { IconBadge } from '../../../../components/ui/IconBadge';
 import { IconButton } from '../../../../components/ui/IconButton';
@@ -14,7 +14,7 @@ import { LEVELS } from '../../../../domain/levels';
 import { countStars, findSuggestedLevel, type Progress } from '../../../../domain/progress';
 import { useLayout } from '../../../../hooks/useLayout';
 import { RADIUS, SPACING } from '../../../../theme/tokens';
-import { useTheme } from '../../../../theme/useTheme';
+import { createThemedStyles, useTheme } from '../../../../theme/useTheme';
 import { ContinueButton } from './ContinueButton';
 
 interface HomeHeaderProps {
@@ -22,6 +22,7 @@ interface HomeHeaderProps {
 }
 
 export function HomeHeader({ progress }: HomeHeaderProps): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { insets, contentWidth } = useLayout();
@@ -59,10 +60,12 @@ export function HomeHeader({ progress }: HomeHeaderProps): ReactElement {
           </Row>
         </Row>
         <Row wrap>
-          <Stars earnedCount={1} totalCount={1} size={22} />
-          <Text variant="label" weight="semibold" style={styles.starTotal}>
-            {t('common.starTotal', { earned, count: total })}
-          </Text>
+          <Row style={styles.starTotal}>
+            <Stars earnedCount={1} totalCount={1} size={22} />
+            <Text grow variant="label" weight="semibold">
+              {t('common.starTotal', { earned, count: total })}
+            </Text>
+          </Row>
           <View style={styles.progressBar}>
             <ProgressBar fraction={earned / total} trackColor="headerTrack" />
           </View>
@@ -87,15 +90,16 @@ export function HomeHeader({ progress }: HomeHeaderProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   header: {
     alignItems: 'center',
     borderBottomLeftRadius: RADIUS.xl,
     borderBottomRightRadius: RADIUS.xl,
+    boxShadow: `0 1px 4px ${colors.shadow}`,
   },
   content: { gap: SPACING.md, paddingVertical: SPACING.lg },
   titles: { flexGrow: 1, flexShrink: 1 },
-  starTotal: { flexGrow: 0.1 },
+  starTotal: { flexGrow: 0.1, flexShrink: 1 },
   progressBar: { flexGrow: 1, flexBasis: 100 },
   congratulation: { flexGrow: 1, flexBasis: 220, flexShrink: 1 },
-});
+}));

@@ -98,7 +98,12 @@ function NoteTargets<Target extends NoteTarget>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scroller: { flexGrow: 0, flexShrink: 0, borderRadius: RADIUS.sm },
+  scroller: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderTopLeftRadius: RADIUS.sm,
+    borderTopRightRadius: RADIUS.sm,
+  },
   target: { position: 'absolute', borderRadius: 4 },
   raised: { zIndex: 1 },
   pressed: { backgroundColor: colors.pressedKey },

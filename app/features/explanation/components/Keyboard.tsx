@@ -76,7 +76,7 @@ export function Keyboard({ question, viewport, isEnlarged }: InstrumentProps): R
       </Svg>
       {unmarkedCKeys.map((key) => (
         <View key={key.midi} style={[styles.label, key.frame]}>
-          <NoteLabel hasOctave note={spellNote(key.midi)} variant="drawing" color="keyLabel" />
+          <NoteLabel note={spellNote(key.midi)} variant="drawing" color="keyLabel" />
         </View>
       ))}
       {marks.map(({ note, noteIndex, pianoKey: { frame } }) => (

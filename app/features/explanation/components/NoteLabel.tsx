@@ -15,7 +15,7 @@ interface NoteLabelProps {
   color: ColorName;
   /** A label inside a drawing does not scale with the text size. */
   variant: 'body' | 'drawing';
-  hasOctave?: boolean;
+ ?: boolean;
 }
 
 interface AccidentalSignProps {
@@ -25,13 +25,13 @@ interface AccidentalSignProps {
 }
 
 /** A note's name, such as "E♭4". An octave that is a word («1 окт.») goes on a second line. */
-export function NoteLabel({ note, color, variant, hasOctave }: NoteLabelProps): ReactElement {
+export function NoteLabel({ note, color, variant, }: NoteLabelProps): ReactElement {
   const { fontScale } = useAccessibility();
   const { name, accidental, octave } = useNoteText().getNameParts(note);
   const isOctaveWord = octave.length > 1;
   const signHeight = TEXT_VARIANTS[variant].fontSize * (variant === 'drawing' ? 1 : fontScale);
   const textProps = { variant, color, weight: 'bold', align: 'center' } as const;
-  const suffix = hasOctave && !isOctaveWord ? octave : '';
+  const suffix = && !isOctaveWord ? octave : '';
 
   return (
     <View>

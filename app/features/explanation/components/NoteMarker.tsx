@@ -25,16 +25,29 @@ export function NoteMarker({ note, frame, question, noteIndex }: NoteMarkerProps
   const { colors } = useTheme();
   const { noteColors, isSounding } = useIntervalNote({ question, noteIndex });
   const fill = colors[noteColors.fill];
-  const isRing = question.interval === 'P1' && noteIndex === 1;
+  const isUnison = question.interval === 'P1';
+  const isRing = isUnison && noteIndex === 1;
   const left = frame.left + (frame.width - MAX_MARKER_WIDTH) / 2;
 
   return (
     <View
       style={[styles.frame, { ...frame, left, width: MAX_MARKER_WIDTH }, !isRing && styles.front]}
     >
-      <View style={[styles.glow, isSounding && { backgroundColor: colors.markerGlow }]}>
-        <View style={[styles.marker, isRing && styles.ring, { backgroundColor: fill }]}>
-          <NoteLabel note={note} variant="drawing" color={noteColors.onFill} />
+      <View
+        style={[
+          styles.glow,
+          isSounding && styles.sounding,
+          isUnison && !isRing && styles.innerGlow,
+        ]}
+      >
+        <View
+          style={[
+            styles.marker,
+            isRing && styles.ring,
+            { backgroundColor: fill, borderColor: colors[noteColors.onFill] },
+          ]}
+        >
+          <NoteLabel isSingleLine note={note} variant="drawing" color={noteColors.onFill} />
         </View>
       </View>
     </View>
@@ -45,13 +58,15 @@ const useStyles = createThemedStyles((colors) => ({
   frame: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   front: { zIndex: 1 },
   glow: { padding: 5, borderRadius: RADIUS.pill },
+  innerGlow: { padding: 1.5 },
+  sounding: { backgroundColor: colors.markerGlow },
   marker: {
     minWidth: MARKER_SIZE,
     height: MARKER_SIZE,
     justifyContent: 'center',
     paddingHorizontal: 2,
     borderWidth: 1.5,
-    borderColor: colors.markerOutline,
+
     borderRadius: RADIUS.pill,
   },
   ring: {

@@ -18,6 +18,7 @@ import { NoteLabel } from './NoteLabel';
 
 interface NoteNamesProps {
   question: Question;
+  onPlay?: () => void;
 }
 
 const MELODIC_LABEL_KEYS = ['explanation.firstNote', 'explanation.secondNote'] as const;
@@ -25,22 +26,26 @@ const HARMONIC_LABEL_KEYS = ['explanation.lowerNote', 'explanation.upperNote'] a
 const BUTTON_WIDTH = 58;
 
 /** Both note names in playing order. Each plays its note, and on the guitar speaks its position. */
-export function NoteNames({ question }: NoteNamesProps): ReactElement {
+export function NoteNames({ question, onPlay }: NoteNamesProps): ReactElement {
   return (
     <Row wrap gap={SPACING.xs}>
-      <NoteButton question={question} noteIndex={0} />
+      <NoteButton question={question} onPlay={onPlay} noteIndex={0} />
       <Icon
         isInline
         name={question.direction === 'harm' ? 'add' : 'arrow-forward'}
         size={16}
         color="textSecondary"
       />
-      <NoteButton question={question} noteIndex={1} />
+      <NoteButton question={question} onPlay={onPlay} noteIndex={1} />
     </Row>
   );
 }
 
-function NoteButton({ question, noteIndex }: IntervalNoteProps): ReactElement {
+function NoteButton({
+  question,
+  noteIndex,
+  onPlay,
+}: IntervalNoteProps & NoteNamesProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useAccessibility();
@@ -59,11 +64,13 @@ function NoteButton({ question, noteIndex }: IntervalNoteProps): ReactElement {
   return (
     <Touchable
       label={t(getItemAt(labelKeys, noteIndex), { note: description })}
-      onPress={() => playNote(question.instrument, note.midi)}
+      onPress={() => {
+        playNote(question.instrument, note.midi);
+        onPlay?.();
+      }}
       style={[styles.button, { minWidth: BUTTON_WIDTH * fontScale, backgroundColor }]}
     >
       <NoteLabel
-        hasOctave
         note={note}
         variant="body"
         color={isSounding ? noteColors.onFill : noteColors.text}

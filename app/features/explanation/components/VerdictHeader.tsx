@@ -7,21 +7,26 @@ import { Row } from '../../../../components/ui/Row';
 import { SegmentedControl } from '../../../../components/ui/SegmentedControl';
 import { Text } from '../../../../components/ui/Text';
 import type { Question } from '../../../../domain/questions';
-import { SPACING } from '../../../../theme/tokens';
+import { useAccessibility } from '../../../../hooks/useAccessibility';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../../theme/tokens';
 import { PICTURE_MODES, type PictureMode } from '../pictureLayout';
 
 interface VerdictHeaderProps {
   question: Question;
+  width: number;
   isCorrect: boolean;
   pictureMode: PictureMode;
   onPictureModeChange: (mode: PictureMode) => void;
 }
 
-/** A longer name does not fit beside the toggle at the title size. */
-const MAX_TITLE_LENGTH = 13;
+const TOGGLE_WIDTH = 3 * MIN_TOUCH_SIZE + SPACING.xs;
+/** At the default text size: a letter of the title, and the longest word of a name. */
+const TITLE_LETTER_WIDTH = 13.5;
+const MIN_NAME_WIDTH = 100;
 
 export function VerdictHeader({
   question,
+  width,
   isCorrect,
   pictureMode,
   onPictureModeChange,
@@ -29,6 +34,7 @@ export function VerdictHeader({
   const { t } = useTranslation();
   const verdict = isCorrect ? 'correct' : 'incorrect';
   const name = t(`interval.name.${question.interval}`);
+  const nameWidth = (width - TOGGLE_WIDTH) / useAccessibility().fontScale;
   const modes: Record<PictureMode, { label: string; icon: IconName }> = {
     both: { label: t('explanation.showBoth'), icon: 'view-agenda' },
     staff: { label: t('explanation.showStaff'), icon: 'music-note' },
@@ -40,7 +46,7 @@ export function VerdictHeader({
 
   return (
     <Row wrap gap={SPACING.xs}>
-      <View style={styles.titles}>
+      <View style={nameWidth < MIN_NAME_WIDTH ? styles.titlesAbove : styles.titlesBeside}>
         <Row gap={SPACING.xs}>
           <AnimatedView animation={POP_ANIMATION}>
             <Icon isInline name={isCorrect ? 'check-circle' : 'cancel'} size={16} color={verdict} />
@@ -49,7 +55,10 @@ export function VerdictHeader({
             {t(`explanation.${verdict}`)}
           </Text>
         </Row>
-        <Text isHeading variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+        <Text
+          isHeading
+          variant={name.length * TITLE_LETTER_WIDTH > nameWidth ? 'heading' : 'title'}
+        >
           {name}
         </Text>
       </View>
@@ -66,5 +75,6 @@ export function VerdictHeader({
 }
 
 const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexShrink: 1 },
+  titlesBeside: { flex: 1 },
+  titlesAbove: { width: '100%' },
 });

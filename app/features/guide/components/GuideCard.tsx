@@ -23,19 +23,21 @@ import { formatDirectedInterval } from '../../../../i18n/musicText';
 import { SPACING } from '../../../../theme/tokens';
 import { NoteNames } from '../../explanation/components/NoteNames';
 import { Staff } from '../../explanation/components/Staff';
+import { HighlightContext } from '../../explanation/useIntervalNote';
 
 interface GuideCardProps {
   interval: Interval;
   instrument: Instrument;
+  /** Whether this card played the latest sound. */
+  isActive: boolean;
+  onActivate: (interval: Interval) => void;
 }
 
 /** Both are written as middle C. */
 const EXAMPLE_LOW_MIDIS: Record<Instrument, number> = { piano: 60, guitar: 48 };
 
-export const GuideCard = memo(function GuideCard({
-  interval,
-  instrument,
-}: GuideCardProps): ReactElement {
+export const GuideCard = memo(function GuideCard(props: GuideCardProps): ReactElement {
+  const { interval, instrument, isActive, onActivate } = props;
   const { t } = useTranslation();
   const { isStacked } = useLayout();
   const { playInterval } = usePlayback();
@@ -50,6 +52,7 @@ export const GuideCard = memo(function GuideCard({
   function playExample(newDirection: Direction): void {
     playInterval({ ...example, direction: newDirection });
     setDirection(newDirection);
+    onActivate(interval);
   }
 
   return (
@@ -68,8 +71,10 @@ export const GuideCard = memo(function GuideCard({
         </View>
       </Row>
       <Row wrap>
-        <NoteNames question={example} />
-        <Staff question={example} style={styles.staff} />
+        <HighlightContext value={isActive}>
+          <NoteNames question={example} onPlay={() => onActivate(interval)} />
+          <Staff question={example} style={styles.staff} />
+        </HighlightContext>
       </Row>
       <View style={[styles.buttons, !isStacked && styles.buttonRow]}>
         {DIRECTIONS.map((option) => (

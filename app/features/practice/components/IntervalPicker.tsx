@@ -43,7 +43,7 @@ export function IntervalPicker({ intervals, onChange }: IntervalPickerProps): Re
       </Row>
       <IntervalGrid
         intervals={INTERVALS}
-        width={contentWidth - 2 * SPACING.md}
+        width={contentWidth - 2 * SPACING.sm}
         renderTile={(interval, size) => (
           <IntervalTile
             key={interval}
@@ -61,7 +61,7 @@ export function IntervalPicker({ intervals, onChange }: IntervalPickerProps): Re
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.md },
-  titles: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.xs },
+  card: { padding: SPACING.md, paddingHorizontal: SPACING.sm },
+  titles: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.sm },
   selectAll: { minWidth: 116, maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IntervalGrid } from '../../../../components/music/IntervalGrid';
+import { IntervalGrid, type GridSpace } from '../../../../components/music/IntervalGrid';
 import { IntervalTile, type TileAppearance } from '../../../../components/music/IntervalTile';
 import type { Interval } from '../../../../domain/intervals';
 
@@ -9,7 +9,7 @@ interface AnswerGridProps {
   correctInterval: Interval;
   answer: Interval | null;
   width: number;
-  isHeightLimited: boolean;
+  space: GridSpace;
   onAnswer: (interval: Interval) => void;
 }
 

@@ -23,7 +23,7 @@ interface PlayCardProps {
 }
 
 /** At the default text size. */
-const TEXT_AND_PADDING_HEIGHT = 112;
+const TEXT_AND_PADDING_HEIGHT = 128;
 const RING_RATIOS = [1.48, 1.24];
 const OUTER_RING_RATIO = Math.max(...RING_RATIOS);
 const PULSE_ANIMATION: Animation = {
@@ -43,22 +43,27 @@ export function PlayCard({ question, height, onPlay }: PlayCardProps): ReactElem
   const { fontScale } = useAccessibility();
   const areaSize = clampValue(height - TEXT_AND_PADDING_HEIGHT * fontScale - SPACING.xl, 84, 184);
   const isRoomy = areaSize > 120;
+  const context = (
+    <Text variant="label" weight="semibold" color="textSecondary" align="center">
+      {`${t(`instrument.${question.instrument}`)} · ${t(`direction.short.${question.direction}`)}`}
+    </Text>
+  );
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isRoomy && styles.roomyCard]}>
       <LinearGradient colors={[colors.headerStart, colors.card]} style={styles.gradient} />
-      <Text variant="label" weight="semibold" color="textSecondary" align="center">
-        {`${t(`instrument.${question.instrument}`)} · ${t(`direction.short.${question.direction}`)}`}
-      </Text>
+      {isRoomy && context}
       <PlayButton areaSize={areaSize} onPress={onPlay} />
       <View style={styles.prompt}>
         <Text isHeading variant={isRoomy ? 'title' : 'heading'} align="center">
           {t('quiz.prompt')}
         </Text>
-        {isRoomy && (
+        {isRoomy ? (
           <Text variant="label" color="textSecondary" align="center">
             {t('quiz.playHint')}
           </Text>
+        ) : (
+          context
         )}
       </View>
     </View>
@@ -111,6 +116,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm,
     padding: SPACING.md,
   },
+  roomyCard: { gap: SPACING.lg },
   gradient: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.lg },
   prompt: { gap: 2 },
   buttonArea: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },

@@ -10,6 +10,7 @@ import { Text } from '../../../../components/ui/Text';
 import type { QuizPlan } from '../../../../domain/quizPlan';
 import { QUESTIONS_PER_LEVEL } from '../../../../domain/scoring';
 import type { Tally } from '../../../../domain/statistics';
+import { useLayout } from '../../../../hooks/useLayout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../theme/tokens';
 
 interface QuizHeaderProps {
@@ -21,6 +22,7 @@ interface QuizHeaderProps {
 
 export function QuizHeader({ plan, questionNumber, tally, onExit }: QuizHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { hasFixedBars } = useLayout();
 
   if (plan.mode === 'practice') {
     return (
@@ -54,13 +56,18 @@ export function QuizHeader({ plan, questionNumber, tally, onExit }: QuizHeaderPr
       <LabelledView
         role="heading"
         label={`${title}, ${t('quiz.progress', { number: questionNumber, total })}`}
-        style={styles.progress}
+        style={[styles.progress, !hasFixedBars && styles.fullWidth]}
       >
         <Row wrap gap={0}>
           <Text grow variant="label" weight="semibold" style={styles.title}>
             {title}
           </Text>
-          <Text grow variant="label" color="textSecondary" align="right">
+          <Text
+            grow
+            variant="label"
+            color="textSecondary"
+            align={hasFixedBars ? 'right' : undefined}
+          >
             {t('common.countOfTotal', { value: questionNumber, total })}
           </Text>
         </Row>
@@ -73,8 +80,9 @@ export function QuizHeader({ plan, questionNumber, tally, onExit }: QuizHeaderPr
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_SIZE },
   close: { marginLeft: -SPACING.sm },
-  progress: { flex: 1, gap: SPACING.xs },
+  progress: { flexGrow: 1, flexBasis: 0, gap: SPACING.xs },
+  fullWidth: { flexBasis: '100%' },
   title: { marginRight: SPACING.sm },
   practiceTitles: { flexGrow: 1, flexShrink: 1 },
-  end: { minWidth: 104 },
+  end: { minWidth: 104, maxWidth: '100%' },
 });

@@ -1,5 +1,13 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import type { GridSpace } from '../../../../components/music/IntervalGrid';
 import type { Size } from '../../../../domain/frames';
 import { useAccessibility } from '../../../../hooks/useAccessibility';
 import { useLayout } from '../../../../hooks/useLayout';
@@ -10,7 +18,7 @@ interface QuizLayoutProps {
   header: ReactNode;
   /** The Play card or the explanation, for the space that it has on screen. */
   renderPanel: (size: Size) => ReactNode;
-  renderAnswers: (width: number, isHeightLimited: boolean) => ReactNode;
+  renderAnswers: (width: number, space: GridSpace) => ReactNode;
   nextButton: ReactNode;
   /** The panel scrolls into view whenever this value changes. */
   panelKey: string;
@@ -20,7 +28,7 @@ const GAP = SPACING.sm;
 /** Keeps the panel's shadow inside its scroll view. */
 const SHADOW_MARGIN = SPACING.xs;
 const MAX_LANDSCAPE_WIDTH = 1100;
-const MIN_LARGE_TILES_HEIGHT = 560;
+const MIN_LARGE_TILES_HEIGHT = 700;
 
 function useMeasuredHeight(): [number, (event: LayoutChangeEvent) => void] {
   const [height, setHeight] = useState(0);
@@ -38,21 +46,29 @@ export function QuizLayout({
   const styles = useStyles();
   const { insets, isLandscape, availableWidth, contentWidth, hasFixedBars } = useLayout();
   const { isReduceMotionEnabled } = useAccessibility();
+  const { height } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
-  // Neither height depends on the panel's content, so the panel can be sized from them.
+  // No measured height depends on the panel's content, so the panel can be sized from them.
   const [viewportHeight, measureViewport] = useMeasuredHeight();
   const [answersHeight, measureAnswers] = useMeasuredHeight();
+  const [headerHeight, measureHeader] = useMeasuredHeight();
+  const isHeaderInScroller = !isLandscape && !hasFixedBars;
 
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: !isReduceMotionEnabled });
-  }, [panelKey, isReduceMotionEnabled]);
+  const scrollToPanel = useEffectEvent(() =>
+    scrollRef.current?.scrollTo({
+      y: isHeaderInScroller ? headerHeight : 0,
+      animated: !isReduceMotionEnabled,
+    }),
+  );
+  useEffect(() => void scrollToPanel(), [panelKey]);
 
   const width = isLandscape
     ? (Math.min(availableWidth, MAX_LANDSCAPE_WIDTH) - 2 * GAP) / 2
     : contentWidth;
   const panelHeight = viewportHeight - 2 * SHADOW_MARGIN - (isLandscape ? 0 : answersHeight + GAP);
   const panel = renderPanel({ width, height: panelHeight });
-  const answers = renderAnswers(width, viewportHeight < MIN_LARGE_TILES_HEIGHT);
+  const portraitSpace = height < MIN_LARGE_TILES_HEIGHT ? 'short' : 'regular';
+  const answers = renderAnswers(width, isLandscape ? 'column' : portraitSpace);
   const scrollerStyle = { width: width + 2 * SHADOW_MARGIN };
 
   function renderPanelScroller(content: ReactNode): ReactElement {
@@ -71,7 +87,7 @@ export function QuizLayout({
 
   const safeAreaPadding = {
     paddingTop: Math.max(insets.top, SPACING.xs),
-    paddingBottom: Math.max(insets.bottom, SPACING.sm),
+    paddingBottom: Math.max(insets.bottom, SPACING.sm) - (isLandscape ? SHADOW_MARGIN : 0),
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -89,7 +105,7 @@ export function QuizLayout({
               {header}
               {answers}
             </ScrollView>
-            <View style={styles.bar}>{nextButton}</View>
+            <View style={[styles.bar, styles.landscapeFooter]}>{nextButton}</View>
           </View>
         </View>
       ) : (
@@ -97,7 +113,7 @@ export function QuizLayout({
           {hasFixedBars && <View style={styles.bar}>{header}</View>}
           {renderPanelScroller(
             <>
-              {!hasFixedBars && header}
+              {isHeaderInScroller && <View onLayout={measureHeader}>{header}</View>}
               {panel}
               <View onLayout={measureAnswers}>{answers}</View>
             </>,
@@ -120,7 +136,8 @@ const useStyles = createThemedStyles((colors) => ({
   landscape: { flex: 1, maxHeight: 640, flexDirection: 'row', gap: GAP },
   scroller: { flex: 1 },
   scrollContent: { flexGrow: 1, gap: GAP, padding: SHADOW_MARGIN },
-  answersColumn: { gap: 0, paddingTop: 0 },
+  answersColumn: { gap: SPACING.xs, paddingTop: 0 },
   bar: { paddingHorizontal: SHADOW_MARGIN },
+  landscapeFooter: { paddingBottom: SHADOW_MARGIN },
   footer: { paddingTop: SPACING.xs },
 }));
