@@ -25,9 +25,10 @@ export function useQuizExit(
   const hasResult = plan.mode === 'practice' || completion !== null;
 
   usePreventRemove(destination === null && (hasResult || hasAnswers), () => {
+    // Unmounting stops the sound. An earlier stop would announce the answer over the next screen.
+    if (hasResult) return setDestination('result');
     quiz.stopSound();
-    if (hasResult) setDestination('result');
-    else setIsConfirming(true);
+    setIsConfirming(true);
   });
 
   // Navigation waits for this effect, by which time the removal is no longer prevented.

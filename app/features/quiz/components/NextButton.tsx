@@ -17,6 +17,9 @@ interface NextButtonProps {
   onPress: () => void;
 }
 
+/** Outside the component, which remounts when a rotation changes the layout. */
+const announcedQuestions = new WeakSet<Question>();
+
 /** With a screen reader it also takes the focus and announces the result, once the notes have ended. */
 export function NextButton({ question, answer, isLast, onPress }: NextButtonProps): ReactElement {
   const { t } = useTranslation();
@@ -25,11 +28,10 @@ export function NextButton({ question, answer, isLast, onPress }: NextButtonProp
   const { isScreenReaderEnabled } = useAccessibility();
   const canSpeak = usePlaybackFlag(({ isActive }) => isScreenReaderEnabled && !isActive);
   const buttonRef = useRef<View>(null);
-  const announcedQuestion = useRef<Question>(null);
 
   useEffect(() => {
-    if (answer === null || !canSpeak || announcedQuestion.current === question) return;
-    announcedQuestion.current = question;
+    if (answer === null || !canSpeak || announcedQuestions.has(question)) return;
+    announcedQuestions.add(question);
     // Focus comes first, because its speech would interrupt the queued announcement.
     if (buttonRef.current) accessibility.moveFocus(buttonRef.current);
     accessibility.announceMessage(
