@@ -10,7 +10,10 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: [PLATFORM_INDEPENDENT, SEPARATE_COMMANDS],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/setupNativeModules.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupProperties.ts'],
   };
 }
