@@ -96,6 +96,14 @@ describe.each([
     expect(calculateContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(3);
   });
 
+  it.each(NOTE_COLORS)('marker: $fill or its outline reaches 3 on the neck', ({ fill, onFill }) => {
+    const contrasts = NECK_COLORS.map((neck) =>
+      Math.max(...[fill, onFill].map((name) => calculateContrast(colors[name], colors[neck]))),
+    );
+
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(3);
+  });
+
   it.each(NOTE_COLORS)('sounding note head: $ink on its highlight reaches 3', ({ ink, fill }) => {
     const highlight = blendColors(colors[fill], colors.card, STAFF_HIGHLIGHT_OPACITY);
     expect(calculateContrast(colors[ink], highlight)).toBeGreaterThanOrEqual(3);

@@ -15,7 +15,8 @@ interface NoteLabelProps {
   color: ColorName;
   /** A label inside a drawing does not scale with the text size. */
   variant: 'body' | 'drawing';
- ?: boolean;
+  /** Leaves out an octave that is a word, where there is room for one line only. */
+  isSingleLine?: boolean;
 }
 
 interface AccidentalSignProps {
@@ -25,13 +26,13 @@ interface AccidentalSignProps {
 }
 
 /** A note's name, such as "E♭4". An octave that is a word («1 окт.») goes on a second line. */
-export function NoteLabel({ note, color, variant, }: NoteLabelProps): ReactElement {
+export function NoteLabel({ note, color, variant, isSingleLine }: NoteLabelProps): ReactElement {
   const { fontScale } = useAccessibility();
   const { name, accidental, octave } = useNoteText().getNameParts(note);
   const isOctaveWord = octave.length > 1;
   const signHeight = TEXT_VARIANTS[variant].fontSize * (variant === 'drawing' ? 1 : fontScale);
   const textProps = { variant, color, weight: 'bold', align: 'center' } as const;
-  const suffix = && !isOctaveWord ? octave : '';
+  const suffix = isOctaveWord ? '' : octave;
 
   return (
     <View>
@@ -48,7 +49,7 @@ export function NoteLabel({ note, color, variant, }: NoteLabelProps): ReactEleme
           </Text>
         </View>
       )}
-      {hasOctave && isOctaveWord && (
+      {isOctaveWord && !isSingleLine && (
         <Text {...textProps} variant={variant === 'body' ? 'caption' : variant} weight="medium">
           {octave}
         </Text>

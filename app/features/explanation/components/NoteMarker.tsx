@@ -57,7 +57,7 @@ export function NoteMarker({ note, frame, question, noteIndex }: NoteMarkerProps
 const useStyles = createThemedStyles((colors) => ({
   frame: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   front: { zIndex: 1 },
-  glow: { padding: 5, borderRadius: RADIUS.pill },
+  glow: { padding: 4, borderRadius: RADIUS.pill },
   innerGlow: { padding: 1.5 },
   sounding: { backgroundColor: colors.markerGlow },
   marker: {
@@ -70,9 +70,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
   },
   ring: {
-    minWidth: MARKER_SIZE + 6,
-    height: MARKER_SIZE + 6,
-    paddingHorizontal: 6,
+    minWidth: MARKER_SIZE + 8,
+    height: MARKER_SIZE + 8,
+    paddingHorizontal: 7,
     borderWidth: 0,
   },
 }));
