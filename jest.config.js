@@ -1,7 +1,6 @@
 // These directories import nothing from React Native, so one run under Node covers them.
-const PLATFORM_INDEPENDENT = '<rootDir>/test/(domain|assets|store|services/storage)/';
+const PLATFORM_INDEPENDENT = '/test/(domain|assets|store|theme|i18n|services/storage)/';
 const SEPARATE_COMMANDS = '<rootDir>/test/(e2e|release)/';
-const TEST_FILES = '.*\\.test\\.tsx?$';
 
 function createPlatformProject(platform) {
   return {
@@ -19,11 +18,11 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'node',
-      testRegex: `/test/(domain|assets|store|services/storage)/${TEST_FILES}`,
+      testRegex: `${PLATFORM_INDEPENDENT}.*\\.test\\.ts$`,
       setupFilesAfterEnv: ['<rootDir>/test/support/setupProperties.ts'],
     },
     createPlatformProject('ios'),

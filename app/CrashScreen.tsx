@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../components/ui/Button';
 import { Message } from '../components/ui/Message';
 import { Screen } from '../components/ui/Screen';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 
 interface CrashScreenProps {
   resetError: () => void;
@@ -12,12 +11,12 @@ interface CrashScreenProps {
 
 export function CrashScreen({ resetError }: CrashScreenProps): ReactElement {
   const { t } = useTranslation();
-  useAnnouncement(t('crash.title'));
   // An error in the first render leaves the splash screen up.
   useEffect(() => hideSplashScreen(), []);
   return (
     <Screen>
       <Message
+        hasFocus
         icon="music-off"
         tone="incorrect"
         title={t('crash.title')}

@@ -1,14 +1,13 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
-import { DURATION_MS } from '../theme/tokens';
 import { useAccessibility } from './useAccessibility';
 import { useServices } from './useServices';
 
-/**
- * Returns a ref whose element gets the screen reader's focus after mounting, and again when
- * `focusKey` changes. The delay lets layout and screen transitions end, which would reset it.
- */
-export function useInitialFocus(focusKey?: string | number): RefObject<View | null> {
+/** Outlasts a screen or dialog transition, whose end would reset the focus. */
+export const FOCUS_DELAY_MS = 550;
+
+/** Returns a ref whose element gets the screen reader's focus after mounting. */
+export function useInitialFocus(): RefObject<View | null> {
   const ref = useRef<View>(null);
   const { accessibility } = useServices();
   const { isScreenReaderEnabled } = useAccessibility();
@@ -17,9 +16,9 @@ export function useInitialFocus(focusKey?: string | number): RefObject<View | nu
     if (!isScreenReaderEnabled) return;
     const timer = setTimeout(() => {
       if (ref.current) accessibility.moveFocus(ref.current);
-    }, DURATION_MS.normal);
+    }, FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [accessibility, isScreenReaderEnabled, focusKey]);
+  }, [accessibility, isScreenReaderEnabled]);
 
   return ref;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
+import { FocusedHeading } from './FocusedHeading';
 import type { IconName } from './Icon';
 import { IconBadge, type Tone } from './IconBadge';
 import { Text } from './Text';
@@ -10,20 +11,35 @@ interface MessageProps {
   tone?: Tone;
   title: string;
   message: string;
+  /** Takes the screen reader's focus, for a state that replaces the focused control. */
+  hasFocus?: boolean;
   /** The buttons that lead on from this state. */
   children?: ReactNode;
 }
 
 /** An empty, error or success state. */
-export function Message({ icon, tone, title, message, children }: MessageProps): ReactElement {
+export function Message({
+  icon,
+  tone,
+  title,
+  message,
+  hasFocus,
+  children,
+}: MessageProps): ReactElement {
   return (
     <View style={styles.container}>
       <View style={styles.badge}>
         <IconBadge icon={icon} tone={tone} size={72} />
       </View>
-      <Text isHeading variant="heading" align="center">
-        {title}
-      </Text>
+      {hasFocus ? (
+        <FocusedHeading variant="heading" align="center">
+          {title}
+        </FocusedHeading>
+      ) : (
+        <Text isHeading variant="heading" align="center">
+          {title}
+        </Text>
+      )}
       <Text color="textSecondary" align="center">
         {message}
       </Text>

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { FOCUS_DELAY_MS } from '../../hooks/useInitialFocus';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { ToastContext, type ToastContent } from '../../hooks/useToast';
@@ -11,15 +12,20 @@ interface ToastProviderProps {
   children: ReactNode;
 }
 
+/** A toast often comes with a focus change, whose speech would interrupt an earlier announcement. */
+const ANNOUNCEMENT_DELAY_MS = FOCUS_DELAY_MS + 100;
+
 export function ToastProvider({ children }: ToastProviderProps): ReactElement {
   const { accessibility } = useServices();
   const [content, setContent] = useState<ToastContent | null>(null);
 
   useEffect(() => {
     if (content === null) return;
-    accessibility.announceMessage(content.message);
-    const timer = setTimeout(() => setContent(null), TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
+    const timers = [
+      setTimeout(() => accessibility.announceMessage(content.message), ANNOUNCEMENT_DELAY_MS),
+      setTimeout(() => setContent(null), TOAST_DURATION_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
   }, [accessibility, content]);
 
   return (

@@ -1,6 +1,7 @@
-import { createFakeAccessibility } from '../fakes/fakeAccessibility';
+import { createScreenReader } from '../fakes/fakeAccessibility';
 import {
   advanceTime,
+  FOCUS_TIMEOUT_MS,
   getAccessibleName,
   getButton,
   getTab,
@@ -20,10 +21,6 @@ import {
 } from '../support/quizDriver';
 
 const AUTO_PLAY_DELAY_MS = 1500;
-/** Longer than any screen transition, after which the focus moves. */
-const FOCUS_TIMEOUT_MS = 1000;
-
-const createScreenReader = () => createFakeAccessibility({ isScreenReaderEnabled: true });
 
 /** With a random value of 0, the first question is an ascending minor 3rd from C4. */
 function launchMinorThird(config?) {
@@ -141,6 +138,15 @@ describe('navigation with a screen reader', () => {
     await pressButton('Leave level');
     await advanceTime(FOCUS_TIMEOUT_MS);
     expect(accessibility.focusedLabels.at(-1)).toBe('Leave this level?');
+  });
+
+  it('does not announce a result behind the leave dialog', async () => {
+    const { accessibility } = await launchLevel(1, { accessibility: createScreenReader() });
+    await advanceTime(AUTO_PLAY_DELAY_MS);
+    await pressButton('Octave');
+    await pressButton('Leave level');
+    await advanceTime(MELODIC_DURATION_MS);
+    expect(accessibility.announcements).toEqual([]);
   });
 
   it('reports which tab is selected', async () => {

@@ -27,3 +27,5 @@ export function createFakeAccessibility(initialSettings = {}) {
       void focusedLabels.push(props['aria-label'] ?? props.accessibilityLabel),
   };
 }
+
+export const createScreenReader = () => createFakeAccessibility({ isScreenReaderEnabled: true });

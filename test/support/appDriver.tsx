@@ -11,6 +11,8 @@ import { listStoredAttempts } from './storeSession';
 
 export const PORTRAIT_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const LANDSCAPE_WINDOW = { ...PORTRAIT_WINDOW, width: 844, height: 390 };
+/** Longer than any screen transition, after which the focus moves and a toast is announced. */
+export const FOCUS_TIMEOUT_MS = 1000;
 const LAUNCH_TIME = new Date(2026, 2, 1, 12);
 
 // React's development build captures a stack trace for each element, at Jest's limit of 100 frames.

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +31,7 @@ export function PracticeSetupScreen(): ReactElement {
   const config = getPracticeConfig(settings);
   const error = findPracticeConfigError(config);
   const hint = error && t(`practice.${error}`);
-  useAnnouncement(hint);
+  useAnnouncement(useIsFocused() ? hint : null);
 
   const updateConfig = (changes: Partial<PracticeConfig>): void =>
     updateSettings({ lastPracticeConfig: { ...config, ...changes } });

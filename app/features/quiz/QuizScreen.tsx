@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components/ui/ConfirmDialog';
+import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import type { Interval } from '../../../domain/intervals';
 import { calculateTotal } from '../../../domain/statistics';
 import { playAnswerHaptic } from '../../../services/haptics';
@@ -35,48 +36,51 @@ export function QuizScreen({ navigation, route }: ScreenProps<'Quiz'>): ReactEle
       {quiz.soundStatus === 'unavailable' ? (
         <SoundError onRetry={quiz.startQuestion} onHome={exit.goHome} />
       ) : (
-        <QuizLayout
-          panelKey={`${questionIndex}:${answer}`}
-          header={
-            <QuizHeader
-              plan={plan}
-              questionNumber={questionIndex + 1}
-              tally={calculateTotal(quiz.sessionStatistics)}
-              onExit={exit.requestExit}
-            />
-          }
-          renderPanel={(size) =>
-            answer === null ? (
-              <PlayCard question={question} height={size.height} onPlay={quiz.playQuestion} />
-            ) : (
-              <ExplanationPanel
-                {...size}
-                question={question}
-                answer={answer}
-                pictureMode={pictureMode}
-                onPictureModeChange={setPictureMode}
+        <DoubleTapGuard>
+          <QuizLayout
+            panelKey={`${questionIndex}:${answer}`}
+            header={
+              <QuizHeader
+                plan={plan}
+                questionNumber={questionIndex + 1}
+                tally={calculateTotal(quiz.sessionStatistics)}
+                onExit={exit.requestExit}
               />
-            )
-          }
-          renderAnswers={(width, space) => (
-            <AnswerGrid
-              intervals={quiz.intervals}
-              correctInterval={question.interval}
-              answer={answer}
-              width={width}
-              space={space}
-              onAnswer={handleAnswer}
-            />
-          )}
-          nextButton={
-            <NextButton
-              question={question}
-              answer={answer}
-              isLast={completion !== null}
-              onPress={completion ? exit.showResult : quiz.goToNextQuestion}
-            />
-          }
-        />
+            }
+            renderPanel={(size) =>
+              answer === null ? (
+                <PlayCard question={question} height={size.height} onPlay={quiz.playQuestion} />
+              ) : (
+                <ExplanationPanel
+                  {...size}
+                  question={question}
+                  answer={answer}
+                  pictureMode={pictureMode}
+                  onPictureModeChange={setPictureMode}
+                />
+              )
+            }
+            renderAnswers={(width, space) => (
+              <AnswerGrid
+                intervals={quiz.intervals}
+                correctInterval={question.interval}
+                answer={answer}
+                width={width}
+                space={space}
+                onAnswer={handleAnswer}
+              />
+            )}
+            nextButton={
+              <NextButton
+                question={question}
+                // The result is not announced behind the dialog.
+                answer={exit.isConfirming ? null : answer}
+                isLast={completion !== null}
+                onPress={completion ? exit.showResult : quiz.goToNextQuestion}
+              />
+            }
+          />
+        </DoubleTapGuard>
       )}
       {exit.isConfirming && (
         <ConfirmDialog

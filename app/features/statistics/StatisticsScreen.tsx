@@ -29,6 +29,7 @@ export function StatisticsScreen(): ReactElement {
     return (
       <Screen isTab title={t('statistics.title')}>
         <Message
+          hasFocus
           icon="insights"
           title={t('statistics.emptyTitle')}
           message={t('statistics.emptyMessage')}

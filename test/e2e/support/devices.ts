@@ -34,7 +34,7 @@ export async function waitForStableLayout(page) {
     let previousLayout;
     let layout = readLayout();
     while (layout !== previousLayout) {
-      await new Promise((resolve) => setTimeout(resolve, 150));
+      await new Promise((resolve) => setTimeout(resolve, 80));
       await new Promise(requestAnimationFrame);
       [previousLayout, layout] = [layout, readLayout()];
     }

@@ -55,6 +55,18 @@ export async function openApp(page, options = {}) {
     ).toBeVisible();
   }
 
+  /** Opens a level and gives 20 answers, the first `score` of them correct. */
+  async function answerLevel(levelNumber, score) {
+    const { intervals, directions } = getLevel(levelNumber);
+    const isHarmonic = directions.includes('harm');
+    await getLevelCard(levelNumber).click();
+    for (let index = 0; index < 20; index += 1) {
+      if (index > 0) await getButton(t('quiz.next')).click();
+      if (isHarmonic) await waitForHarmonicNotes(page);
+      await answerByEar(intervals, index < score, isHarmonic ? 1 : 2);
+    }
+  }
+
   return {
     page,
     t,
@@ -65,15 +77,10 @@ export async function openApp(page, options = {}) {
     press: (key, values?) => getButton(t(key, values)).click(),
     openTab: (name) => page.getByRole('tab', { name: t(`tabs.${name}`) }).click(),
     waitForText: (key) => page.getByText(t(key)).first().waitFor(),
+    answerLevel,
     async completeLevel(levelNumber, score) {
-      const { intervals, directions } = getLevel(levelNumber);
-      await getLevelCard(levelNumber).click();
-      for (let index = 0; index < 20; index += 1) {
-        const isHarmonic = directions.includes('harm');
-        if (isHarmonic) await waitForHarmonicNotes(page);
-        await answerByEar(intervals, index < score, isHarmonic ? 1 : 2);
-        await getButton(t(index === 19 ? 'quiz.seeResult' : 'quiz.next')).click();
-      }
+      await answerLevel(levelNumber, score);
+      await getButton(t('quiz.seeResult')).click();
     },
   };
 }

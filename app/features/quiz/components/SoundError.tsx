@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/ui/Button';
 import { Message } from '../../../../components/ui/Message';
 import { Screen } from '../../../../components/ui/Screen';
-import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 
 interface SoundErrorProps {
   onRetry: () => void;
@@ -12,10 +11,10 @@ interface SoundErrorProps {
 
 export function SoundError({ onRetry, onHome }: SoundErrorProps): ReactElement {
   const { t } = useTranslation();
-  useAnnouncement(t('common.soundError'));
   return (
     <Screen>
       <Message
+        hasFocus
         icon="volume-off"
         tone="incorrect"
         title={t('common.soundError')}

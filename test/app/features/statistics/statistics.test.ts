@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { applyAttempt } from '../../../../domain/statistics';
 import {
+  advanceTime,
+  FOCUS_TIMEOUT_MS,
   getCheckbox,
   getGroup,
   getHeading,
@@ -94,6 +96,7 @@ describe('resetting statistics', () => {
     const app = await launchStatistics();
     await resetStatistics();
     expect(screen.getByText(RESET_MESSAGE)).toBeOnTheScreen();
+    await advanceTime(FOCUS_TIMEOUT_MS);
     expect(app.accessibility.announcements).toEqual([RESET_MESSAGE]);
   });
 
