@@ -2,7 +2,7 @@ export const guide = {
   title: 'Interval guide',
   introduction:
     'Hear each interval, and tie it to a tune you know. Nothing here counts in Statistics.',
-  listen: 'Hear {{interval}}',
+  listen: '{{motion}}: {{interval}}',
   cueLabel: { asc: 'Going up', desc: 'Going down', both: 'Either way' },
   cue: {
     P1: { asc: 'Jingle Bells, the chorus', desc: 'Jingle Bells, the chorus' },

@@ -2,7 +2,7 @@ export const guide = {
   title: 'Справочник',
   introduction:
     'Послушайте каждый интервал и свяжите его со знакомой мелодией. На статистику это не влияет.',
-  listen: 'Послушать: {{interval, lowercase}}',
+  listen: '{{motion}}: {{interval, lowercase}}',
   cueLabel: { asc: 'Вверх', desc: 'Вниз', both: 'В обе стороны' },
   cue: {
     P1: { asc: '«Во поле берёза стояла»', desc: '«Во поле берёза стояла»' },

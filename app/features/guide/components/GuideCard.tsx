@@ -85,6 +85,7 @@ export const GuideCard = memo(function GuideCard(props: GuideCardProps): ReactEl
             icon={DIRECTION_ICONS[option]}
             label={t(`direction.motion.${option}`)}
             spokenLabel={t('guide.listen', {
+              motion: t(`direction.motion.${option}`),
               interval: formatDirectedInterval(t, interval, option),
             })}
             onPress={() => playExample(option)}

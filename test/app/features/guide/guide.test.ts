@@ -20,7 +20,7 @@ describe('the interval guide', () => {
     const app = await launchGuide();
     const initialEntries = app.keyValueStore.getSnapshot();
     async function hearExample(directionName) {
-      await pressButton(`Hear ${directionName} Perfect 5th`);
+      await pressButton(new RegExp(`: ${directionName} Perfect 5th$`));
       const { midis, notes } = await hearInterval(app);
       return { midis, gapMs: notes[1].startedAt - notes[0].startedAt };
     }
@@ -32,7 +32,7 @@ describe('the interval guide', () => {
 
   it('stops an example when the user leaves', async () => {
     const app = await launchGuide();
-    await pressButton('Hear Ascending Octave');
+    await pressButton('Up: Ascending Octave');
     await pressButton('Back');
     await advanceTime(800);
     expect(takeNotes(app)).toHaveLength(1);
