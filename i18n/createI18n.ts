@@ -35,6 +35,9 @@ export function createI18n(language: Language): i18n {
     lng: language,
     resources,
     initAsync: false,
+    // Without explicit separators, each lookup first tests whether its key is natural language.
+    keySeparator: '.',
+    nsSeparator: false,
     interpolation: { escapeValue: false },
   });
   instance.services.formatter?.add('lowercase', (value: string) => value.toLowerCase());

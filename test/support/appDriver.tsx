@@ -20,13 +20,16 @@ Error.stackTraceLimit = 10;
 
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+/** Lets the content mount that waits for an animation frame, which here is a zero-delay timer. */
+const drawFrame = () => advanceTime(0);
+
 /**
  * Renders the app on fake services under fake timers, and returns those services. `storedData` is
  * the argument of `createStoredEntries`, and `entries` is raw storage content. With neither, the
  * install is fresh. Any other option replaces the service of that name.
  */
 export async function launchApp({ storedData, entries, ...serviceOverrides } = {}) {
-  jest.useFakeTimers({ now: LAUNCH_TIME });
+  jest.useFakeTimers({ now: LAUNCH_TIME, doNotFake: ['requestAnimationFrame', 'cancelAnimationFrame'] });
   Dimensions.set({ window: PORTRAIT_WINDOW });
   const services = {
     accessibility: createFakeAccessibility(),
@@ -41,6 +44,7 @@ export async function launchApp({ storedData, entries, ...serviceOverrides } = {
   };
   render(<App services={services} />);
   await advanceTime(0);
+  await drawFrame();
   return services;
 }
 
@@ -79,10 +83,11 @@ export function getAccessibleName({ props }) {
   return props['aria-label'] ?? props.accessibilityLabel;
 }
 
-/** Presses `element` and settles the promises and zero-delay timers that follow. */
+/** Presses `element` and settles the promises, zero-delay timers and frame that follow. */
 export async function pressElement(element) {
   fireEvent.press(element);
   await advanceTime(0);
+  await drawFrame();
 }
 
 export const pressButton = (name) => pressElement(getButton(name));

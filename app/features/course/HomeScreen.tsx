@@ -1,6 +1,7 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { COURSE_SECTIONS } from '../../../domain/levels';
+import { useIsFirstFrameDrawn } from '../../../hooks/useIsFirstFrameDrawn';
 import { useLayout } from '../../../hooks/useLayout';
 import { useProgress } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/tokens';
@@ -13,7 +14,7 @@ export function HomeScreen(): ReactElement {
   const progress = useProgress();
   const { insets, contentWidth } = useLayout();
   // The first section fills a phone's screen, so the others mount after the first frame.
-  const sectionCount = useDeferredValue(COURSE_SECTIONS.length, 1);
+  const sectionCount = useIsFirstFrameDrawn() ? COURSE_SECTIONS.length : 1;
 
   return (
     <View style={styles.screen}>

@@ -1,9 +1,10 @@
-import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '../../../components/ui/Columns';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { INTERVALS, type Interval } from '../../../domain/intervals';
+import { useIsFirstFrameDrawn } from '../../../hooks/useIsFirstFrameDrawn';
 import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useStores';
@@ -19,7 +20,7 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement 
   const { samplePlayer } = useServices();
   const { defaultInstrument } = useSettings().settings;
   const [activeInterval, setActiveInterval] = useState<Interval | null>(null);
-  const cardCount = useDeferredValue(INTERVALS.length, FIRST_FRAME_CARD_COUNT);
+  const cardCount = useIsFirstFrameDrawn() ? INTERVALS.length : FIRST_FRAME_CARD_COUNT;
   useEffect(() => () => samplePlayer.releasePlayers(), [samplePlayer]);
 
   return (

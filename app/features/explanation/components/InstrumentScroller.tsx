@@ -1,9 +1,10 @@
-import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Touchable } from '../../../../components/ui/Touchable';
 import { calculateScrollOffset, type Frame, type Size } from '../../../../domain/frames';
 import type { Question } from '../../../../domain/questions';
 import { spellNote, spellQuestion, type SpelledNote } from '../../../../domain/spelling';
+import { useIsFirstFrameDrawn } from '../../../../hooks/useIsFirstFrameDrawn';
 import { usePlayback } from '../../../../hooks/usePlayback';
 import { RADIUS } from '../../../../theme/tokens';
 import { createThemedStyles } from '../../../../theme/useTheme';
@@ -48,7 +49,7 @@ export function InstrumentScroller<Target extends NoteTarget>(
     y: 0,
   };
   // The buttons are invisible and outnumber all other views, so they mount after the first frame.
-  const hasTargets = useDeferredValue(true, false);
+  const hasTargets = useIsFirstFrameDrawn();
   const contentSize = { width: contentWidth, height: viewport.height };
 
   return (
