@@ -16,7 +16,7 @@ export function CrashScreen({ resetError }: CrashScreenProps): ReactElement {
   return (
     <Screen>
       <Message
-        hasFocus
+        shouldAutoFocus
         icon="music-off"
         tone="incorrect"
         title={t('crash.title')}

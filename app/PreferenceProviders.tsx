@@ -2,7 +2,7 @@ import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { resolveLanguage, resolveNoteNaming } from '../domain/settings';
 import { AccessibilityContext } from '../hooks/useAccessibility';
 import { NoteTextContext } from '../hooks/useNoteText';
@@ -11,11 +11,15 @@ import { useSettings } from '../hooks/useStores';
 import { createI18n } from '../i18n/createI18n';
 import { createNoteText } from '../i18n/musicText';
 import { setNativeColorScheme, setWindowBackground } from '../services/appearance';
+import { SPACING } from '../theme/tokens';
 import { ThemeContext, THEMES, type Theme } from '../theme/useTheme';
 
 interface PreferenceProvidersProps {
   children: ReactNode;
 }
+
+/** The margins of a screen, a card and a control, on both sides. */
+const LINE_MARGINS = 2 * (SPACING.lg + SPACING.lg + SPACING.sm);
 
 function useResolvedTheme(): Theme {
   const choice = useSettings().settings.theme;
@@ -40,9 +44,11 @@ export function PreferenceProviders({ children }: PreferenceProvidersProps): Rea
 
   const systemSettings = useSyncExternalStore(service.subscribe, service.getSettings);
   const accessibilityLanguage = language === systemLanguageCodes[0] ? undefined : language;
+  const { width, height } = useWindowDimensions();
+  const minLineWidth = Math.min(width, height) - LINE_MARGINS;
   const accessibility = useMemo(
-    () => ({ ...systemSettings, accessibilityLanguage }),
-    [systemSettings, accessibilityLanguage],
+    () => ({ ...systemSettings, accessibilityLanguage, minLineWidth }),
+    [systemSettings, accessibilityLanguage, minLineWidth],
   );
 
   return (

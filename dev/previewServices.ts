@@ -2,7 +2,7 @@ import type { Services } from '../services/services';
 import { createFakeTipStore, TIP_SCENARIOS } from './fakeTipStore';
 import { createPreviewAccessibility } from './previewAccessibility';
 
-/** Hands in the stand-ins that the preview's URL `parameters` ask for. */
+/** Injects the fakes that the preview's URL `parameters` ask for. */
 export function createPreviewServices(
   deviceServices: Services,
   parameters: URLSearchParams,

@@ -18,7 +18,7 @@ export function getHighMidi({ lowMidi, interval }: Question): number {
   return lowMidi + getSemitoneCount(interval);
 }
 
-export function isHarmonicUnison({ interval, direction }: QuestionTemplate): boolean {
+function isHarmonicUnison({ interval, direction }: QuestionTemplate): boolean {
   return interval === 'P1' && direction === 'harm';
 }
 

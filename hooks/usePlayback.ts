@@ -1,10 +1,9 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Instrument } from '../domain/instruments';
 import type { Question } from '../domain/questions';
 import type { PlaybackOutcome, PlaybackState } from '../services/audio/samplePlayer';
 import { useServices } from './useServices';
-import { useToast } from './useToast';
+import { useSoundErrorToast } from './useSoundErrorToast';
 
 export interface Playback {
   playInterval(question: Question): void;
@@ -15,12 +14,11 @@ export interface Playback {
 /** Plays sounds that are not being asked about, where a failure only shows a message. */
 export function usePlayback(): Playback {
   const { samplePlayer } = useServices();
-  const showToast = useToast();
-  const { t } = useTranslation();
+  const showSoundError = useSoundErrorToast();
 
   return useMemo(() => {
     const reportFailure = (outcome: PlaybackOutcome): void => {
-      if (outcome === 'failed') showToast({ kind: 'error', message: t('common.soundError') });
+      if (outcome === 'failed') showSoundError();
     };
     return {
       playInterval: (question) => void samplePlayer.playInterval(question).then(reportFailure),
@@ -28,7 +26,7 @@ export function usePlayback(): Playback {
         void samplePlayer.playNote(instrument, midi).then(reportFailure),
       loadNote: (instrument, midi) => void samplePlayer.loadNote(instrument, midi),
     };
-  }, [samplePlayer, showToast, t]);
+  }, [samplePlayer, showSoundError]);
 }
 
 /** Re-renders the caller only when the result of `select` changes. */

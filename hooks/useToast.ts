@@ -6,11 +6,11 @@ export interface ToastContent {
   kind: 'success' | 'error';
 }
 
-type ShowToast = (content: ToastContent) => void;
+type ShowToast = (content: ToastContent | null) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 
-/** Returns a function that shows a toast and announces it. */
+/** Returns a function that shows a toast and announces it, or removes it when given null. */
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastContext');
 }

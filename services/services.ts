@@ -4,7 +4,7 @@ import type { SamplePlayer } from './audio/samplePlayer';
 import type { KeyValueStore } from './storage/keyValueStore';
 import type { TipStore } from './tips/tipStore';
 
-/** What an entry point hands to the app. */
+/** The dependencies that an entry point injects into the app. */
 export interface Services {
   accessibility: AccessibilityService;
   keyValueStore: KeyValueStore;

@@ -9,7 +9,7 @@ import type { Services } from '../services/services';
 import type { Stores } from './stores';
 
 /** Lets the screen reader finish naming the Play button before the notes start. */
-export const SCREEN_READER_DELAY_MS = 1500;
+const SCREEN_READER_DELAY_MS = 1500;
 /** Creating a player blocks JavaScript on Android, so it waits until the explanation is drawn. */
 const PRELOAD_DELAY_MS = 100;
 const MAX_CONSECUTIVE_FAILURES = 3;

@@ -24,14 +24,15 @@ async function fetchTiers(tipStore: TipStore): Promise<TipTier[]> {
   return tiers;
 }
 
-/** Creates the state of one opening of the Tip sheet. */
+/** Creates the Tip sheet's state, which is `unavailable` until `loadTiers` is called. */
 export function createTipSheetStore(tipStore: TipStore): StoreApi<TipSheetState> {
   return createStore<TipSheetState>((set, get) => ({
-    status: 'loading',
+    status: 'unavailable',
     tiers: [],
 
     async loadTiers() {
-      set({ status: 'loading' });
+      if (get().status === 'loading' || get().status === 'purchasing') return;
+      set({ status: 'loading', tiers: [] });
       const tiers = await fetchTiers(tipStore);
       set({ tiers, status: tiers.length > 0 ? 'available' : 'unavailable' });
     },

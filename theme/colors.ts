@@ -90,17 +90,23 @@ export interface NoteColors {
   onFill: ColorName;
   tint: ColorName;
   text: ColorName;
-  ink: ColorName;
+  notation: ColorName;
 }
 
 /** The colours of an interval's notes, indexed by playing order. */
 export const NOTE_COLORS: readonly [NoteColors, NoteColors] = [
-  { fill: 'primary', onFill: 'onPrimary', tint: 'primaryTint', text: 'primary', ink: 'primary' },
+  {
+    fill: 'primary',
+    onFill: 'onPrimary',
+    tint: 'primaryTint',
+    text: 'primary',
+    notation: 'primary',
+  },
   {
     fill: 'accent',
     onFill: 'onAccent',
     tint: 'accentTint',
     text: 'accentText',
-    ink: 'accentOutline',
+    notation: 'accentOutline',
   },
 ];

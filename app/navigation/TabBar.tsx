@@ -32,7 +32,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View collapsable={false} role="tablist" style={styles.tabs}>
         {TABS.map(({ name, icon }, index) => {
           const isSelected = state.routeNames[state.index] === name;
           const color = isSelected ? 'primary' : 'textSecondary';

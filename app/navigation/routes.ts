@@ -20,7 +20,7 @@ export type StackParams = {
   About: undefined;
 };
 
-export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 declare global {
   namespace ReactNavigation {

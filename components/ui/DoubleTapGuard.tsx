@@ -5,7 +5,7 @@ interface DoubleTapGuardProps {
   children: ReactNode;
 }
 
-export const DOUBLE_TAP_WINDOW_MS = 300;
+const DOUBLE_TAP_WINDOW_MS = 300;
 
 /**
  * Ignores touches just after mounting. Otherwise the second tap of a double tap would press

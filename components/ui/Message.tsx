@@ -12,7 +12,7 @@ interface MessageProps {
   title: string;
   message: string;
   /** Takes the screen reader's focus, for a state that replaces the focused control. */
-  hasFocus?: boolean;
+  shouldAutoFocus?: boolean;
   /** The buttons that lead on from this state. */
   children?: ReactNode;
 }
@@ -23,7 +23,7 @@ export function Message({
   tone,
   title,
   message,
-  hasFocus,
+  shouldAutoFocus,
   children,
 }: MessageProps): ReactElement {
   return (
@@ -31,7 +31,7 @@ export function Message({
       <View style={styles.badge}>
         <IconBadge icon={icon} tone={tone} size={72} />
       </View>
-      {hasFocus ? (
+      {shouldAutoFocus ? (
         <FocusedHeading variant="heading" align="center">
           {title}
         </FocusedHeading>

@@ -10,6 +10,10 @@ interface RowProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/**
+ * Directly inside another row, a row with a growing child takes the full width on a phone, though
+ * not in a browser. Put a plain `View` between the two.
+ */
 export function Row({ children, wrap, gap = SPACING.sm, style }: RowProps): ReactElement {
   return <View style={[styles.row, wrap && styles.wrap, { gap }, style]}>{children}</View>;
 }

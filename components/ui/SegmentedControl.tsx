@@ -27,7 +27,12 @@ export function SegmentedControl<Option extends string>(
   const isColumn = isStacked && !getIcon;
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, !isColumn && styles.row]}>
+    <View
+      collapsable={false}
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !isColumn && styles.row]}
+    >
       {options.map((option) => {
         const isSelected = option === value;
         const color = isSelected ? 'primary' : 'textSecondary';
@@ -72,6 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: 'transparent',
     borderRadius: RADIUS.md,
   },
-  iconSegment: { alignItems: 'center' },
+  // Yoga stretches a row inside a row to the full width if any child of it can grow.
+  iconSegment: { flexGrow: 0, alignItems: 'center' },
   selected: { borderColor: colors.primary, backgroundColor: colors.card },
 }));

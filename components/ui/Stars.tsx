@@ -13,7 +13,7 @@ interface StarsProps {
   emptyColor?: ColorName;
 }
 
-const STAR_SIZE = 24;
+const VIEW_BOX_SIZE = 24;
 const STAR_PATH = 'M12 2.2l3 6.4 7 .9-5.1 4.8 1.3 7L12 17.9l-6.2 3.4 1.3-7L2 9.5l7-.9z';
 
 /** Decorative: the enclosing element's label gives the count. */
@@ -29,16 +29,16 @@ export function Stars({
       <Svg
         width={size * totalCount}
         height={size}
-        viewBox={`0 0 ${STAR_SIZE * totalCount} ${STAR_SIZE}`}
+        viewBox={`0 0 ${VIEW_BOX_SIZE * totalCount} ${VIEW_BOX_SIZE}`}
       >
         {createRange(0, totalCount - 1).map((index) => (
           <Path
             key={index}
             d={STAR_PATH}
-            transform={`translate(${index * STAR_SIZE})`}
+            transform={`translate(${index * VIEW_BOX_SIZE})`}
             fill={index < earnedCount ? colors.accent : 'none'}
             stroke={colors[index < earnedCount ? 'accentOutline' : emptyColor]}
-            strokeWidth={(1.2 * STAR_SIZE) / size}
+            strokeWidth={(1.2 * VIEW_BOX_SIZE) / size}
             strokeLinejoin="round"
           />
         ))}

@@ -13,7 +13,7 @@ interface TagProps {
 const CHARACTER_WIDTH = 7.5;
 const MIN_CHARACTER_COUNT = 3;
 
-/** A short label, such as an interval's abbreviation, on a tinted ground. */
+/** A short label, such as an interval's abbreviation, on a tinted background. */
 export function Tag({ label }: TagProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useAccessibility();

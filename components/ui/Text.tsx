@@ -39,7 +39,7 @@ export function Text(props: TextProps): ReactElement {
     style,
   } = props;
   const { colors } = useTheme();
-  const { fontScale, manualFontScale, isBoldTextEnabled, accessibilityLanguage } =
+  const { fontScale, manualFontScale, isBoldTextEnabled, accessibilityLanguage, minLineWidth } =
     useAccessibility();
   const variantStyle: TextVariantStyle = TEXT_VARIANTS[variant];
   const families = FONT_FAMILIES[weight ?? variantStyle.weight];
@@ -49,6 +49,7 @@ export function Text(props: TextProps): ReactElement {
   const displayedText = hyphenateLongWords(
     text,
     variantStyle.fontSize * Math.min(fontScale, maxScale),
+    minLineWidth,
   );
   const isHyphenated = displayedText !== text;
 

@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -18,6 +19,20 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   ref?: Ref<View>;
 }
 
+/**
+ * React Native gives VoiceOver the checkbox and radio roles and their states as English text in
+ * every language. iOS itself translates a selected button.
+ */
+function getIosChoiceProps(props: Pick<PressableProps, 'role' | 'aria-checked'>): PressableProps {
+  const isChoice = props.role === 'checkbox' || props.role === 'radio';
+  if (Platform.OS !== 'ios' || !isChoice) return {};
+  return {
+    role: 'button',
+    'aria-checked': undefined,
+    'aria-selected': props['aria-checked'] === true,
+  };
+}
+
 /** The base of every control: it has an accessible name, a role and press feedback. */
 export function Touchable({ label, style, pressedStyle, ...props }: TouchableProps): ReactElement {
   const { isReduceMotionEnabled, accessibilityLanguage } = useAccessibility();
@@ -31,6 +46,7 @@ export function Touchable({ label, style, pressedStyle, ...props }: TouchablePro
       android_disableSound
       style={({ pressed }) => [style, pressed && feedbackStyle]}
       {...props}
+      {...getIosChoiceProps(props)}
     />
   );
 }

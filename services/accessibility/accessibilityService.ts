@@ -14,7 +14,7 @@ export interface AccessibilityService {
   /** Returns the same object until a setting changes, as `useSyncExternalStore` requires. */
   getSettings(): AccessibilitySettings;
   subscribe(listener: () => void): () => void;
-  /** Has the screen reader speak `message` after its current speech. */
+  /** Has the screen reader speak `message`. On iOS it is queued after the current speech. */
   announceMessage(message: string): void;
   /** Moves the screen reader's cursor to `element`. */
   moveFocus(element: HostInstance): void;

@@ -19,7 +19,7 @@ export function createSystemAccessibility(): AccessibilityService {
     settings.setState((state) => (state[name] === value ? state : { ...state, [name]: value }));
   }
 
-  function followSetting(
+  function subscribeToSetting(
     name: 'isBoldTextEnabled' | 'isReduceMotionEnabled' | 'isScreenReaderEnabled',
     eventName: 'boldTextChanged' | 'reduceMotionChanged' | 'screenReaderChanged',
   ): void {
@@ -30,9 +30,9 @@ export function createSystemAccessibility(): AccessibilityService {
   Dimensions.addEventListener('change', ({ window }) =>
     updateSetting('fontScale', window.fontScale),
   );
-  followSetting('isReduceMotionEnabled', 'reduceMotionChanged');
-  followSetting('isScreenReaderEnabled', 'screenReaderChanged');
-  if (Platform.OS === 'ios') followSetting('isBoldTextEnabled', 'boldTextChanged');
+  subscribeToSetting('isReduceMotionEnabled', 'reduceMotionChanged');
+  subscribeToSetting('isScreenReaderEnabled', 'screenReaderChanged');
+  if (Platform.OS === 'ios') subscribeToSetting('isBoldTextEnabled', 'boldTextChanged');
 
   return {
     getSettings: settings.getState,

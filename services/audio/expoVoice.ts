@@ -6,9 +6,9 @@ import { NOTE_DURATION_MS, type LoadOutcome, type PlaybackOutcome } from './samp
 import type { Voice, VoiceEndListener } from './voicePool';
 
 /** The limit for loading or rewinding a player. */
-export const LOAD_TIMEOUT_MS = 3000;
+const LOAD_TIMEOUT_MS = 3000;
 /** A note that has not finished this long after `play()` was paused without a status event. */
-export const FINISH_TIMEOUT_MS = 2500;
+const FINISH_TIMEOUT_MS = 2500;
 /** From this position on, a paused status may be the end of the file and not an interruption. */
 const END_POSITION_SECONDS = (NOTE_DURATION_MS - 100) / 1000;
 
@@ -49,7 +49,7 @@ export class ExpoVoice implements Voice {
     this.subscription = this.player.addListener('playbackStatusUpdate', (status) =>
       this.handleStatus(status),
     );
-    this.becomeReadyAfter(sessionPreparation);
+    this.setReadyAfterOperation(sessionPreparation);
   }
 
   isReady(): boolean {
@@ -93,7 +93,7 @@ export class ExpoVoice implements Voice {
 
   stopNote(): void {
     this.endListener = null;
-    if (this.phase === 'sounding') this.becomeReadyAfter(this.rewindPlayer());
+    if (this.phase === 'sounding') this.setReadyAfterOperation(this.rewindPlayer());
   }
 
   /** Disposes the voice and reports `outcome` to the note that reserved it. */
@@ -128,7 +128,7 @@ export class ExpoVoice implements Voice {
     await this.player.seekTo(0, 0, 0);
   }
 
-  private becomeReadyAfter(operation: Promise<void>): void {
+  private setReadyAfterOperation(operation: Promise<void>): void {
     this.phase = 'waiting';
     clearTimeout(this.timeout);
     this.timeout = setTimeout(() => this.abortNote('failed'), LOAD_TIMEOUT_MS);

@@ -1,11 +1,11 @@
-import { AppState, type NativeEventSubscription } from 'react-native';
 import type { Instrument } from '../../domain/instruments';
+import { subscribeToDeactivation } from '../appState';
 import { createAudioSession } from './audioSession';
 import { ExpoVoice } from './expoVoice';
 import type { VoicePool, VoiceRequest } from './voicePool';
 
 /** Android stops playing at about 40 players, and near 15 on old devices. */
-export const MAX_PLAYER_COUNT = 8;
+const MAX_PLAYER_COUNT = 8;
 
 /**
  * An LRU cache of expo-audio players. `onInterruption` must call `releaseVoices`: expo-audio
@@ -18,7 +18,7 @@ export function createExpoVoicePool(onInterruption: () => void): VoicePool {
   let loadedIntervalVoices: ExpoVoice[] = [];
   let playedIntervalVoices: ExpoVoice[] = [];
   /** Non-null from the first request until `releaseVoices`. */
-  let appStateSubscription: NativeEventSubscription | null = null;
+  let unsubscribeFromAppState: (() => void) | null = null;
 
   /** Idle voices are evicted first. In each group the current and next interval are last. */
   function getEvictionRank(voice: ExpoVoice): number {
@@ -64,9 +64,7 @@ export function createExpoVoicePool(onInterruption: () => void): VoicePool {
 
   /** Returns null if a native player cannot be created. */
   function acquireVoices(request: VoiceRequest): ExpoVoice[] | null {
-    appStateSubscription ??= AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') onInterruption();
-    });
+    unsubscribeFromAppState ??= subscribeToDeactivation(onInterruption);
     const selectedVoices = findCachedVoices(request);
     try {
       request.midis.forEach((midi, index) => {
@@ -99,9 +97,9 @@ export function createExpoVoicePool(onInterruption: () => void): VoicePool {
       return acquiredVoices;
     },
     releaseVoices() {
-      if (appStateSubscription === null) return;
-      appStateSubscription.remove();
-      appStateSubscription = null;
+      if (unsubscribeFromAppState === null) return;
+      unsubscribeFromAppState();
+      unsubscribeFromAppState = null;
       voices.splice(0).forEach((voice) => voice.disposePlayer('stopped'));
       session.deactivateSession();
     },

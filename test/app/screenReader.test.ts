@@ -115,7 +115,9 @@ describe('a question with a screen reader', () => {
     await launchMinorThird({ instrument: 'guitar' });
     await pressButton('Minor 3rd');
     const names = getView().getAllByRole('button').map(getAccessibleName);
-    expect(names.slice(names.indexOf('End') + 1).slice(0, 4)).toEqual([
+    expect(
+      names.slice(names.findIndex((name) => name.startsWith('First note'))).slice(0, 4),
+    ).toEqual([
       expect.stringMatching(/^First note: string \d, .+, C 4$/),
       expect.stringMatching(/^Second note: string \d, .+, E flat 4$/),
       'Hear again',
@@ -146,6 +148,15 @@ describe('navigation with a screen reader', () => {
     await pressButton('Octave');
     await pressButton('Leave level');
     await advanceTime(MELODIC_DURATION_MS);
+    expect(accessibility.announcements).toEqual([]);
+  });
+
+  it('does not announce a result after the learner has left the level', async () => {
+    const { accessibility } = await launchLevel(1, { accessibility: createScreenReader() });
+    await advanceTime(AUTO_PLAY_DELAY_MS);
+    await pressButton('Octave');
+    await pressButton('Leave level');
+    await pressButton('Leave');
     expect(accessibility.announcements).toEqual([]);
   });
 

@@ -6,6 +6,7 @@ import {
   getButton,
   getHeading,
   getRadio,
+  listCheckedNames,
   getView,
   LANDSCAPE_WINDOW,
   launchApp,
@@ -117,6 +118,6 @@ describe('rotating', () => {
     await resizeWindow(LANDSCAPE_WINDOW);
     expect(getHeading(intervalName)).toBeOnTheScreen();
     expect(getButton(answerName)).toHaveProp('accessibilityHint', 'Your answer');
-    expect(getRadio('Large staff')).toBeChecked();
+    expect(listCheckedNames()).toEqual(['Large staff']);
   });
 });

@@ -29,7 +29,10 @@ const drawFrame = () => advanceTime(0);
  * install is fresh. Any other option replaces the service of that name.
  */
 export async function launchApp({ storedData, entries, ...serviceOverrides } = {}) {
-  jest.useFakeTimers({ now: LAUNCH_TIME, doNotFake: ['requestAnimationFrame', 'cancelAnimationFrame'] });
+  jest.useFakeTimers({
+    now: LAUNCH_TIME,
+    doNotFake: ['requestAnimationFrame', 'cancelAnimationFrame'],
+  });
   Dimensions.set({ window: PORTRAIT_WINDOW });
   const services = {
     accessibility: createFakeAccessibility(),
@@ -74,8 +77,21 @@ export const getButton = (name) => getView().getByRole('button', { name });
 export const queryButton = (name) => getView().queryByRole('button', { name });
 export const getHeading = (name) => getView().getByRole('heading', { name });
 export const queryHeading = (name) => getView().queryByRole('heading', { name });
-export const getCheckbox = (name) => getView().getByRole('checkbox', { name });
-export const getRadio = (name) => getView().getByRole('radio', { name });
+/** On iOS a checkbox or a radio is a button, which is selected when checked. */
+const getChoiceRole = (role) => (Platform.OS === 'ios' ? 'button' : role);
+export const getCheckbox = (name) => getView().getByRole(getChoiceRole('checkbox'), { name });
+export const queryCheckbox = (name) => getView().queryByRole(getChoiceRole('checkbox'), { name });
+export const getRadio = (name) => getView().getByRole(getChoiceRole('radio'), { name });
+
+/** Lists the names of the checked checkboxes and radios, in screen order. */
+export function listCheckedNames() {
+  const controls =
+    Platform.OS === 'ios'
+      ? getView().getAllByRole('button', { selected: true })
+      : getView().getAllByRole(/checkbox|radio/, { checked: true });
+  return controls.map(getAccessibleName).filter((name) => !name.includes(', tab, '));
+}
+
 /** Returns content that a screen reader reads as one element. */
 export const getGroup = (name) => getView().getByRole('group', { name });
 

@@ -38,8 +38,8 @@ const GRAPHIC_USAGES = [
   ['black key and marked white key outline', 'blackKey', ['whiteKey']],
   ['string and nut', 'guitarString', NECK_COLORS],
   ['fret wire and inlay', 'fretWire', ['fretboard']],
-  ...NOTE_COLORS.flatMap(({ ink, fill }) => [
-    ['note head', ink, ['card']],
+  ...NOTE_COLORS.flatMap(({ notation, fill }) => [
+    ['note head', notation, ['card']],
     ['marked black key', fill, ['blackKey']],
   ]),
 ];
@@ -104,8 +104,11 @@ describe.each([
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(3);
   });
 
-  it.each(NOTE_COLORS)('sounding note head: $ink on its highlight reaches 3', ({ ink, fill }) => {
-    const highlight = blendColors(colors[fill], colors.card, STAFF_HIGHLIGHT_OPACITY);
-    expect(calculateContrast(colors[ink], highlight)).toBeGreaterThanOrEqual(3);
-  });
+  it.each(NOTE_COLORS)(
+    'sounding note head: $notation on its highlight reaches 3',
+    ({ notation, fill }) => {
+      const highlight = blendColors(colors[fill], colors.card, STAFF_HIGHLIGHT_OPACITY);
+      expect(calculateContrast(colors[notation], highlight)).toBeGreaterThanOrEqual(3);
+    },
+  );
 });

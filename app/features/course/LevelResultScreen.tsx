@@ -11,12 +11,12 @@ import { calculateTotal } from '../../../domain/statistics';
 import { useLayout } from '../../../hooks/useLayout';
 import { useProgress, useSettings } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/tokens';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RouteProps } from '../../navigation/routes';
 import { ConfusionsCard } from '../statistics/components/ConfusionsCard';
 import { Confetti } from './components/Confetti';
 import { ResultHero } from './components/ResultHero';
 
-export function LevelResultScreen({ navigation, route }: ScreenProps<'LevelResult'>): ReactElement {
+export function LevelResultScreen({ navigation, route }: RouteProps<'LevelResult'>): ReactElement {
   const { levelNumber, sessionStatistics, isNewBest } = route.params;
   const { t } = useTranslation();
   const { isStacked, isWide } = useLayout();
@@ -24,18 +24,23 @@ export function LevelResultScreen({ navigation, route }: ScreenProps<'LevelResul
   const bestStars = getBestStars(useProgress(), levelNumber);
   const score = calculateTotal(sessionStatistics).correct;
   const hasNextLevel = levelNumber < LEVELS.length;
+  const shouldRetry = bestStars === 0 || !hasNextLevel;
   const startLevel = (number: number): void =>
     navigation.replace('Quiz', { mode: 'level', levelNumber: number });
 
   const nextLevelButton = hasNextLevel && (
-    <Button label={t('result.nextLevel')} onPress={() => startLevel(levelNumber + 1)} />
+    <Button
+      variant={shouldRetry ? 'tonal' : 'filled'}
+      label={t('result.nextLevel')}
+      onPress={() => startLevel(levelNumber + 1)}
+    />
   );
   const footer = (
     <>
       {!isWide && nextLevelButton}
       <Columns columnCount={isStacked ? 1 : isWide && hasNextLevel ? 3 : 2}>
         <Button
-          variant={hasNextLevel ? 'tonal' : 'filled'}
+          variant={shouldRetry ? 'filled' : 'tonal'}
           icon="replay"
           label={t('common.retry')}
           onPress={() => startLevel(levelNumber)}

@@ -24,7 +24,10 @@ const INSTRUMENT_HEIGHTS = {
 } satisfies Record<Instrument, unknown>;
 
 export const MIN_STAFF_HEIGHT = 120;
-/** How much taller than the note names a staff beside them would like to be. */
+/** The free height from which a staff below the note names is larger than one beside them. */
+const BELOW_STAFF_THRESHOLD = 140;
+const BELOW_STAFF_HEIGHT = 160;
+/** The preferred height of a staff beside the note names, less the names' own height. */
 const SIDE_STAFF_EXTRA_HEIGHT = 64;
 
 export function choosePictureLayout(
@@ -41,8 +44,8 @@ export function choosePictureLayout(
       instrumentHeight: clampValue(space.height, enlargedMinimum, enlargedMaximum),
     };
   }
-  const isBelow = !space.isWide || space.height >= minimum + MIN_STAFF_HEIGHT + 20;
-  const staffHeight = isBelow ? MIN_STAFF_HEIGHT + 40 : SIDE_STAFF_EXTRA_HEIGHT;
+  const isBelow = !space.isWide || space.height >= minimum + BELOW_STAFF_THRESHOLD;
+  const staffHeight = isBelow ? BELOW_STAFF_HEIGHT : SIDE_STAFF_EXTRA_HEIGHT;
   return {
     staff: isBelow ? 'belowNames' : 'besideNames',
     instrumentHeight: clampValue(space.height - staffHeight, minimum, combinedMaximum),

@@ -9,12 +9,12 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/tokens';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RouteProps } from '../../navigation/routes';
 import { GuideCard } from './components/GuideCard';
 
 const FIRST_FRAME_CARD_COUNT = 4;
 
-export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement {
+export function GuideScreen({ navigation }: RouteProps<'Guide'>): ReactElement {
   const { t } = useTranslation();
   const { hasTwoColumns } = useLayout();
   const { samplePlayer } = useServices();

@@ -8,7 +8,7 @@ import { Hero } from '../../../components/ui/Hero';
 import { Message } from '../../../components/ui/Message';
 import { Screen } from '../../../components/ui/Screen';
 import { calculateTotal, countMisses, listMissedIntervals } from '../../../domain/statistics';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RouteProps } from '../../navigation/routes';
 import { formatAccuracy } from '../statistics/accuracyText';
 import { ConfusionsCard } from '../statistics/components/ConfusionsCard';
 import { IntervalRow } from '../statistics/components/IntervalRow';
@@ -18,7 +18,7 @@ const MAX_MISSED_COUNT = 3;
 export function PracticeSummaryScreen({
   navigation,
   route,
-}: ScreenProps<'PracticeSummary'>): ReactElement {
+}: RouteProps<'PracticeSummary'>): ReactElement {
   const { config, sessionStatistics } = route.params;
   const { t } = useTranslation();
   const total = calculateTotal(sessionStatistics);

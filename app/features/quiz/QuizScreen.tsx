@@ -5,7 +5,7 @@ import { DoubleTapGuard } from '../../../components/ui/DoubleTapGuard';
 import type { Interval } from '../../../domain/intervals';
 import { calculateTotal } from '../../../domain/statistics';
 import { playAnswerHaptic } from '../../../services/haptics';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RouteProps } from '../../navigation/routes';
 import { ExplanationPanel } from '../explanation/ExplanationPanel';
 import type { PictureMode } from '../explanation/pictureLayout';
 import { AnswerGrid } from './components/AnswerGrid';
@@ -17,7 +17,7 @@ import { SoundError } from './components/SoundError';
 import { useQuizExit } from './useQuizExit';
 import { useQuizSession } from './useQuizSession';
 
-export function QuizScreen({ navigation, route }: ScreenProps<'Quiz'>): ReactElement {
+export function QuizScreen({ navigation, route }: RouteProps<'Quiz'>): ReactElement {
   const { t } = useTranslation();
   const quiz = useQuizSession(route.params);
   const exit = useQuizExit(navigation, quiz);
@@ -73,8 +73,8 @@ export function QuizScreen({ navigation, route }: ScreenProps<'Quiz'>): ReactEle
             nextButton={
               <NextButton
                 question={question}
-                // The result is not announced behind the dialog.
-                answer={exit.isConfirming ? null : answer}
+                // The result is not announced behind the dialog or over the next screen.
+                answer={exit.isLeaving ? null : answer}
                 isLast={completion !== null}
                 onPress={completion ? exit.showResult : quiz.goToNextQuestion}
               />

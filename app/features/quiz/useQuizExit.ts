@@ -1,10 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { QuizState } from '../../../store/quizStore';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RouteProps } from '../../navigation/routes';
 
 interface QuizExit {
   isConfirming: boolean;
+  /** True while the dialog is open or the screen is closing. */
+  isLeaving: boolean;
   /** Does what the system's back action does. */
   requestExit(): void;
   cancelExit(): void;
@@ -15,7 +17,7 @@ interface QuizExit {
 
 /** Treats the close button, Android's back button and iOS's swipe alike. */
 export function useQuizExit(
-  navigation: ScreenProps<'Quiz'>['navigation'],
+  navigation: RouteProps<'Quiz'>['navigation'],
   quiz: QuizState,
 ): QuizExit {
   const { plan, sessionStatistics, completion } = quiz;
@@ -49,6 +51,7 @@ export function useQuizExit(
 
   return {
     isConfirming: isConfirming && destination === null,
+    isLeaving: isConfirming || destination !== null,
     requestExit: navigation.goBack,
     cancelExit: () => setIsConfirming(false),
     goHome: () => setDestination('home'),

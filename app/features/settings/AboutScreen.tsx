@@ -7,7 +7,7 @@ import { Card } from '../../../components/ui/Card';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { RADIUS, SPACING } from '../../../theme/tokens';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RouteProps } from '../../navigation/routes';
 
 const SECTIONS = [
   { titleKey: 'privacyTitle', paragraphKeys: ['privacy'] },
@@ -15,7 +15,7 @@ const SECTIONS = [
   { titleKey: 'fontsTitle', paragraphKeys: ['onestCredit', 'bravuraCredit', 'iconsCredit'] },
 ] as const;
 
-export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
+export function AboutScreen({ navigation }: RouteProps<'About'>): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('about.title')} onBack={navigation.goBack}>

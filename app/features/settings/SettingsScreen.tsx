@@ -8,17 +8,26 @@ import { Text } from '../../../components/ui/Text';
 import { INSTRUMENTS } from '../../../domain/instruments';
 import { LANGUAGE_CHOICES, NOTE_NAMINGS, THEME_CHOICES } from '../../../domain/settings';
 import { useNoteText } from '../../../hooks/useNoteText';
+import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useStores';
+import { createTipSheetStore } from '../../../store/tipSheetStore';
 import { SPACING } from '../../../theme/tokens';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RouteProps } from '../../navigation/routes';
 import { TipSheet } from '../tips/TipSheet';
 import { ChoiceRow, LinkRow, SwitchRow } from './components/SettingRows';
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const { settings, updateSettings } = useSettings();
   const { naming } = useNoteText();
   const [isTipSheetOpen, setIsTipSheetOpen] = useState(false);
+  const { tipStore } = useServices();
+  const [tipSheetStore] = useState(() => createTipSheetStore(tipStore));
+
+  function openTipSheet(): void {
+    void tipSheetStore.getState().loadTiers();
+    setIsTipSheetOpen(true);
+  }
 
   return (
     <Screen title={t('settings.title')} onBack={navigation.goBack}>
@@ -76,9 +85,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       </ChoiceRow>
 
       <SectionTitle title={t('common.appName')} />
-      <LinkRow icon="favorite" title={t('tips.title')} onPress={() => setIsTipSheetOpen(true)} />
+      <LinkRow icon="favorite" title={t('tips.title')} onPress={openTipSheet} />
       <LinkRow icon="info" title={t('about.title')} onPress={() => navigation.navigate('About')} />
-      {isTipSheetOpen && <TipSheet onClose={() => setIsTipSheetOpen(false)} />}
+      {isTipSheetOpen && (
+        <TipSheet sheetStore={tipSheetStore} onClose={() => setIsTipSheetOpen(false)} />
+      )}
     </Screen>
   );
 }

@@ -27,9 +27,9 @@ export function StatisticsScreen(): ReactElement {
 
   if (total.attempts === 0) {
     return (
-      <Screen isTab title={t('statistics.title')}>
+      // The key remounts the screen after a reset, which returns the focus and scroll to the title.
+      <Screen key="empty" isTab title={t('statistics.title')}>
         <Message
-          hasFocus
           icon="insights"
           title={t('statistics.emptyTitle')}
           message={t('statistics.emptyMessage')}

@@ -1,20 +1,21 @@
 import type { TFunction } from 'i18next';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 import { Button } from '../../../components/ui/Button';
 import { Message } from '../../../components/ui/Message';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useServices } from '../../../hooks/useServices';
-import { createTipSheetStore, type TipSheetState } from '../../../store/tipSheetStore';
+import type { TipSheetState } from '../../../store/tipSheetStore';
 import { SPACING } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { TierButton } from './components/TierButton';
 
 interface TipSheetProps {
+  /** Outlives the sheet, so that reopening it shows a purchase that is still in progress. */
+  sheetStore: StoreApi<TipSheetState>;
   onClose: () => void;
 }
 
@@ -37,16 +38,13 @@ function formatStatus(t: TFunction, status: TipSheetState['status']): string | n
   }
 }
 
-export function TipSheet({ onClose }: TipSheetProps): ReactElement {
+export function TipSheet({ sheetStore, onClose }: TipSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { tipStore } = useServices();
-  const [sheetStore] = useState(() => createTipSheetStore(tipStore));
   const { status, tiers, loadTiers, buyTip } = useStore(sheetStore);
   const statusText = formatStatus(t, status);
   const isBusy = status === 'loading' || status === 'purchasing';
   useAnnouncement(statusText);
-  useEffect(() => void loadTiers(), [loadTiers]);
 
   return (
     <Sheet title={t('tips.title')} onClose={onClose}>

@@ -8,16 +8,16 @@ import { useTheme } from '../../../../theme/useTheme';
 
 const PIECE_COUNT = 32;
 const PIECE_COLORS: ColorName[] = ['accent', 'correct', 'primary', 'incorrect', 'accent'];
-/** The last star has arrived by then. */
+/** Outlasts the last star's animation delay. */
 const START_DELAY_MS = 700;
 
 /** Returns a value in [0, 1) that is evenly spread over consecutive indexes for an irrational `step`. */
-function getScatter(index: number, step: number): number {
+function getQuasiRandomValue(index: number, step: number): number {
   return (index * step) % 1;
 }
 
 function createFallAnimation(index: number, distance: number): Animation {
-  const drift = 120 * (getScatter(index, Math.SQRT2) - 0.5);
+  const drift = 120 * (getQuasiRandomValue(index, Math.SQRT2) - 0.5);
   return {
     animationName: {
       from: { opacity: 1, transform: [{ translateX: 0 }, { translateY: 0 }, { rotate: '0deg' }] },
@@ -31,8 +31,8 @@ function createFallAnimation(index: number, distance: number): Animation {
         ],
       },
     },
-    animationDelay: START_DELAY_MS + 600 * getScatter(index, Math.E),
-    animationDuration: 1500 + 900 * getScatter(index, Math.sqrt(3)),
+    animationDelay: START_DELAY_MS + 600 * getQuasiRandomValue(index, Math.E),
+    animationDuration: 1500 + 900 * getQuasiRandomValue(index, Math.sqrt(3)),
     animationTimingFunction: 'ease-in',
   };
 }

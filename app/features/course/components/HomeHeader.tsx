@@ -60,12 +60,14 @@ export function HomeHeader({ progress }: HomeHeaderProps): ReactElement {
           </Row>
         </Row>
         <Row wrap>
-          <Row style={styles.starTotal}>
-            <Stars earnedCount={1} totalCount={1} size={22} />
-            <Text grow variant="label" weight="semibold">
-              {t('common.starTotal', { earned, count: total })}
-            </Text>
-          </Row>
+          <View style={styles.starTotal}>
+            <Row>
+              <Stars earnedCount={1} totalCount={1} size={22} />
+              <Text grow variant="label" weight="semibold">
+                {t('common.starTotal', { earned, count: total })}
+              </Text>
+            </Row>
+          </View>
           <View style={styles.progressBar}>
             <ProgressBar fraction={earned / total} trackColor="headerTrack" />
           </View>

@@ -68,7 +68,7 @@ export function Staff({ question, style }: StaffProps): ReactElement {
             <Note
               key={noteIndex}
               note={note}
-              color={colors[getItemAt(NOTE_COLORS, noteIndex).ink]}
+              color={colors[getItemAt(NOTE_COLORS, noteIndex).notation]}
             />
           ))}
         </Svg>

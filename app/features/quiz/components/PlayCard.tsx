@@ -24,6 +24,9 @@ interface PlayCardProps {
 
 /** At the default text size. */
 const TEXT_AND_PADDING_HEIGHT = 128;
+const MIN_AREA_SIZE = 84;
+const MIN_EXPANDED_AREA_SIZE = 120;
+const MAX_AREA_SIZE = 184;
 const RING_RATIOS = [1.48, 1.24];
 const OUTER_RING_RATIO = Math.max(...RING_RATIOS);
 const PULSE_ANIMATION: Animation = {
@@ -41,8 +44,9 @@ export function PlayCard({ question, height, onPlay }: PlayCardProps): ReactElem
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useAccessibility();
-  const areaSize = clampValue(height - TEXT_AND_PADDING_HEIGHT * fontScale - SPACING.xl, 84, 184);
-  const isRoomy = areaSize > 120;
+  const freeHeight = height - TEXT_AND_PADDING_HEIGHT * fontScale - SPACING.xl;
+  const areaSize = clampValue(freeHeight, MIN_AREA_SIZE * Math.min(fontScale, 1.6), MAX_AREA_SIZE);
+  const isExpanded = freeHeight > MIN_EXPANDED_AREA_SIZE;
   const context = (
     <Text variant="label" weight="semibold" color="textSecondary" align="center">
       {`${t(`instrument.${question.instrument}`)} · ${t(`direction.short.${question.direction}`)}`}
@@ -50,15 +54,15 @@ export function PlayCard({ question, height, onPlay }: PlayCardProps): ReactElem
   );
 
   return (
-    <View style={[styles.card, isRoomy && styles.roomyCard]}>
+    <View style={[styles.card, isExpanded && styles.expandedCard]}>
       <LinearGradient colors={[colors.headerStart, colors.card]} style={styles.gradient} />
-      {isRoomy && context}
+      {isExpanded && context}
       <PlayButton areaSize={areaSize} onPress={onPlay} />
       <View style={styles.prompt}>
-        <Text isHeading variant={isRoomy ? 'title' : 'heading'} align="center">
+        <Text isHeading variant={isExpanded ? 'title' : 'heading'} align="center">
           {t('quiz.prompt')}
         </Text>
-        {isRoomy ? (
+        {isExpanded ? (
           <Text variant="label" color="textSecondary" align="center">
             {t('quiz.playHint')}
           </Text>
@@ -116,7 +120,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm,
     padding: SPACING.md,
   },
-  roomyCard: { gap: SPACING.lg },
+  expandedCard: { gap: SPACING.lg },
   gradient: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.lg },
   prompt: { gap: 2 },
   buttonArea: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },

@@ -10,7 +10,7 @@ import { Text } from '../../../../components/ui/Text';
 import type { QuizPlan } from '../../../../domain/quizPlan';
 import { QUESTIONS_PER_LEVEL } from '../../../../domain/scoring';
 import type { Tally } from '../../../../domain/statistics';
-import { useLayout } from '../../../../hooks/useLayout';
+import { useAccessibility } from '../../../../hooks/useAccessibility';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../theme/tokens';
 
 interface QuizHeaderProps {
@@ -20,9 +20,12 @@ interface QuizHeaderProps {
   onExit: () => void;
 }
 
+/** Above this text scale the title needs the close button's width. */
+const MAX_INLINE_FONT_SCALE = 2.5;
+
 export function QuizHeader({ plan, questionNumber, tally, onExit }: QuizHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { hasFixedBars } = useLayout();
+  const isStacked = useAccessibility().fontScale > MAX_INLINE_FONT_SCALE;
 
   if (plan.mode === 'practice') {
     return (
@@ -56,18 +59,13 @@ export function QuizHeader({ plan, questionNumber, tally, onExit }: QuizHeaderPr
       <LabelledView
         role="heading"
         label={`${title}, ${t('quiz.progress', { number: questionNumber, total })}`}
-        style={[styles.progress, !hasFixedBars && styles.fullWidth]}
+        style={[styles.progress, isStacked && styles.fullWidth]}
       >
         <Row wrap gap={0}>
           <Text grow variant="label" weight="semibold" style={styles.title}>
             {title}
           </Text>
-          <Text
-            grow
-            variant="label"
-            color="textSecondary"
-            align={hasFixedBars ? 'right' : undefined}
-          >
+          <Text grow variant="label" color="textSecondary" align={isStacked ? undefined : 'right'}>
             {t('common.countOfTotal', { value: questionNumber, total })}
           </Text>
         </Row>
@@ -82,7 +80,7 @@ const styles = StyleSheet.create({
   close: { marginLeft: -SPACING.sm },
   progress: { flexGrow: 1, flexBasis: 0, gap: SPACING.xs },
   fullWidth: { flexBasis: '100%' },
-  title: { marginRight: SPACING.sm },
+  title: { marginRight: SPACING.xl },
   practiceTitles: { flexGrow: 1, flexShrink: 1 },
   end: { minWidth: 104, maxWidth: '100%' },
 });

@@ -52,15 +52,18 @@ export function QuizLayout({
   const [viewportHeight, measureViewport] = useMeasuredHeight();
   const [answersHeight, measureAnswers] = useMeasuredHeight();
   const [headerHeight, measureHeader] = useMeasuredHeight();
+  const [firstPanelKey] = useState(panelKey);
   const isHeaderInScroller = !isLandscape && !hasFixedBars;
 
   const scrollToPanel = useEffectEvent(() =>
     scrollRef.current?.scrollTo({
-      y: isHeaderInScroller ? headerHeight : 0,
+      y: isHeaderInScroller ? headerHeight + GAP : 0,
       animated: !isReduceMotionEnabled,
     }),
   );
-  useEffect(() => void scrollToPanel(), [panelKey]);
+  useEffect(() => {
+    if (panelKey !== firstPanelKey) scrollToPanel();
+  }, [panelKey, firstPanelKey]);
 
   const width = isLandscape
     ? (Math.min(availableWidth, MAX_LANDSCAPE_WIDTH) - 2 * GAP) / 2

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/ui/Button';
 import { Message } from '../../../../components/ui/Message';
 import { Screen } from '../../../../components/ui/Screen';
+import { useToast } from '../../../../hooks/useToast';
 
 interface SoundErrorProps {
   onRetry: () => void;
@@ -11,10 +12,13 @@ interface SoundErrorProps {
 
 export function SoundError({ onRetry, onHome }: SoundErrorProps): ReactElement {
   const { t } = useTranslation();
+  const showToast = useToast();
+  // The earlier failures' toast would repeat this screen's title.
+  useEffect(() => showToast(null), [showToast]);
   return (
     <Screen>
       <Message
-        hasFocus
+        shouldAutoFocus
         icon="volume-off"
         tone="incorrect"
         title={t('common.soundError')}

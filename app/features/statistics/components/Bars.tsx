@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { LabelledView } from '../../../../components/ui/LabelledView';
 import { ProgressBar } from '../../../../components/ui/ProgressBar';
@@ -22,6 +22,12 @@ const BAR_WIDTH_RATIO = 0.72;
 
 function getFraction(tally: IntervalTally): number {
   return (calculateAccuracy(tally) ?? 0) / 100;
+}
+
+function LabelledBar({ tally, ...viewProps }: ViewProps & { tally: IntervalTally }): ReactElement {
+  const { t } = useTranslation();
+  const label = describeTally(t, t(`interval.name.${tally.interval}`), tally);
+  return <LabelledView role="img" label={label} {...viewProps} />;
 }
 
 export function VerticalBars({ tallies, width }: BarsProps): ReactElement {
@@ -49,19 +55,14 @@ export function VerticalBars({ tallies, width }: BarsProps): ReactElement {
         </Svg>
       </View>
       {tallies.map((tally) => (
-        <LabelledView
-          key={tally.interval}
-          role="img"
-          label={describeTally(t, t(`interval.name.${tally.interval}`), tally)}
-          style={styles.column}
-        >
+        <LabelledBar key={tally.interval} tally={tally} style={styles.column}>
           <Text variant="drawing" color="textSecondary" align="center">
             {calculateAccuracy(tally) ?? NO_VALUE}
           </Text>
           <Text variant="drawing" align="center">
             {t(`interval.label.${tally.interval}`)}
           </Text>
-        </LabelledView>
+        </LabelledBar>
       ))}
     </View>
   );
@@ -72,12 +73,7 @@ export function HorizontalBars({ tallies }: BarsProps): ReactElement {
   return (
     <View style={styles.list}>
       {tallies.map((tally) => (
-        <LabelledView
-          key={tally.interval}
-          role="img"
-          label={describeTally(t, t(`interval.name.${tally.interval}`), tally)}
-          style={styles.listItem}
-        >
+        <LabelledBar key={tally.interval} tally={tally} style={styles.listItem}>
           <Row wrap>
             <Text grow variant="label" weight="semibold">
               {t(`interval.label.${tally.interval}`)}
@@ -87,7 +83,7 @@ export function HorizontalBars({ tallies }: BarsProps): ReactElement {
             </Text>
           </Row>
           <ProgressBar fraction={getFraction(tally)} trackColor="fill" />
-        </LabelledView>
+        </LabelledBar>
       ))}
     </View>
   );

@@ -15,7 +15,7 @@ interface ConfusionsCardProps {
   onPractise: (config: PracticeConfig) => void;
 }
 
-const MAX_CONFUSION_COUNT = 5;
+const MAX_CONFUSION_COUNT = 4;
 
 export function ConfusionsCard({
   statistics,

@@ -6,6 +6,7 @@ import {
   advanceTime,
   getButton,
   getRadio,
+  listCheckedNames,
   getView,
   pressButton,
   pressElement,
@@ -144,7 +145,7 @@ describe('the picture toggle', () => {
     await pressElement(getRadio(optionName));
     await pressButton('Next');
     await answerQuestion(app);
-    expect(getRadio(optionName)).toBeChecked();
+    expect(listCheckedNames()).toEqual([optionName]);
     expect({
       hasStaff: getView().queryByRole('img', { name: STAFF_NAME }) !== null,
       hasKeyboard: queryButton('C 2') !== null,

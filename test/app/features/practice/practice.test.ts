@@ -1,6 +1,5 @@
 import {
   advanceTime,
-  getAccessibleName,
   getButton,
   getCheckbox,
   getGroup,
@@ -8,6 +7,8 @@ import {
   getRadio,
   getView,
   launchApp,
+  listCheckedNames,
+  queryCheckbox,
   openTab,
   performBackAction,
   pressButton,
@@ -35,12 +36,6 @@ async function toggleCheckboxes(...names) {
   for (const name of names) await pressElement(getCheckbox(name));
 }
 
-function listCheckedNames() {
-  return getView()
-    .getAllByRole(/checkbox|radio/, { checked: true })
-    .map(getAccessibleName);
-}
-
 describe('Practice setup', () => {
   it('disables Start and asks for two intervals when only one is checked', async () => {
     const app = await launchSetup();
@@ -65,8 +60,8 @@ describe('Practice setup', () => {
   it('falls back to any octave when the new instrument lacks the checked ones', async () => {
     await launchSetup({ defaultOctaves: [5, 6] });
     await pressElement(getRadio('Guitar'));
-    expect(getCheckbox('Any octave')).toBeChecked();
-    expect(getView().queryByRole('checkbox', { name: 'Octave 5' })).toBeNull();
+    expect(listCheckedNames()).toContain('Any octave');
+    expect(queryCheckbox('Octave 5')).toBeNull();
   });
 
   it('remembers the setup after a restart', async () => {

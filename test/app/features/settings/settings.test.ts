@@ -8,6 +8,7 @@ import {
   getCheckbox,
   getHeading,
   getRadio,
+  listCheckedNames,
   getView,
   launchApp,
   pressButton,
@@ -126,8 +127,8 @@ describe('Settings', () => {
     for (const name of ['Guitar', 'C D E', 'Dark', 'Русский']) await pressElement(getRadio(name));
     await restartApp(app);
     await pressButton('Настройки');
-    const checkedControls = getView().getAllByRole(/checkbox|radio|switch/, { checked: true });
-    expect(checkedControls.map(getAccessibleName)).toEqual([
+    expect(getView().getByRole('switch')).not.toBeChecked();
+    expect(listCheckedNames()).toEqual([
       'Гитара',
       expect.stringMatching(/^малая октава$/i),
       'C D E',

@@ -129,6 +129,15 @@ describe('buying a tip', () => {
     expect(app.accessibility.announcements.at(-1)).toBe('Waiting for the store…');
   });
 
+  it('shows the outcome of a purchase during which the sheet was closed and reopened', async () => {
+    await launchTiers(createFakeTipStore('success'));
+    await pressButton(SMALL_TIP);
+    await pressButton('Close');
+    await pressButton('Support the developer');
+    await advanceTime(FAKE_STORE_DELAY_MS);
+    expect(getHeading('Thank you!')).toBeOnTheScreen();
+  });
+
   it('buys once for a double tap', async () => {
     const buy = jest.fn(createFakeTipStore('success').buy);
     await launchTiers(createTipStore({ buy }));
