@@ -70,12 +70,12 @@ export const GuideCard = memo(function GuideCard(props: GuideCardProps): ReactEl
           <Tag label={t(`interval.label.${interval}`)} />
         </View>
       </Row>
-      <Row wrap>
+      <View style={[styles.example, !isStacked && styles.exampleRow]}>
         <HighlightContext value={isActive}>
           <NoteNames question={example} onPlay={() => onActivate(interval)} />
-          <Staff question={example} style={styles.staff} />
+          <Staff question={example} style={isStacked ? styles.staffBelow : styles.staffBeside} />
         </HighlightContext>
-      </Row>
+      </View>
       <View style={[styles.buttons, !isStacked && styles.buttonRow]}>
         {DIRECTIONS.map((option) => (
           <Button
@@ -133,7 +133,10 @@ function Cues({ interval }: { interval: Interval }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.sm },
   titles: { flexGrow: 1, flexShrink: 1 },
-  staff: { flexGrow: 1, flexBasis: 100, height: 84 },
+  example: { gap: SPACING.sm },
+  exampleRow: { flexDirection: 'row', alignItems: 'center' },
+  staffBeside: { flex: 1, height: 84 },
+  staffBelow: { height: 140 },
   buttons: { gap: 6 },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap' },
   button: { flexGrow: 1 },
