@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type PressableProps } from 'react-native';
 import type { Interval } from '../../domain/intervals';
@@ -24,7 +24,7 @@ interface IntervalTileProps extends Pick<
 
 const CONTENT: Record<TileAppearance, { label: ColorName; name: ColorName; icon?: IconName }> = {
   answer: { label: 'text', name: 'textSecondary' },
-  locked: { label: 'textSecondary', name: 'textSecondary' },
+  locked: { label: 'text', name: 'textSecondary' },
   correct: { label: 'correct', name: 'correct', icon: 'check-circle' },
   incorrect: { label: 'incorrect', name: 'incorrect', icon: 'cancel' },
   unchecked: { label: 'text', name: 'textSecondary', icon: 'check-box-outline-blank' },
@@ -49,12 +49,13 @@ export function IntervalTile({
       label={name}
       style={[styles.tile, styles[size], styles[appearance]]}
     >
-      <Text variant={isLarge ? 'title' : 'body'} weight="bold" color={content.label} align="center">
-        {t(`interval.label.${interval}`)}
-      </Text>
-      <Text variant={isLarge ? 'label' : 'caption'} color={content.name} align="center">
-        {name}
-      </Text>
+      <TileText
+        label={t(`interval.label.${interval}`)}
+        name={name}
+        isLarge={isLarge}
+        labelColor={content.label}
+        nameColor={content.name}
+      />
       {content.icon && (
         <View style={styles.icon}>
           <Icon isInline name={content.icon} size={isLarge ? 20 : 16} color={content.name} />
@@ -63,6 +64,29 @@ export function IntervalTile({
     </Touchable>
   );
 }
+
+interface TileTextProps {
+  label: string;
+  name: string;
+  isLarge: boolean;
+  labelColor: ColorName;
+  nameColor: ColorName;
+}
+
+/** Memoized, because an answer locks all 13 tiles but recolours the text of two at most. */
+const TileText = memo(function TileText(props: TileTextProps): ReactElement {
+  const { label, name, isLarge, labelColor, nameColor } = props;
+  return (
+    <>
+      <Text variant={isLarge ? 'title' : 'body'} weight="bold" color={labelColor} align="center">
+        {label}
+      </Text>
+      <Text variant={isLarge ? 'label' : 'caption'} color={nameColor} align="center">
+        {name}
+      </Text>
+    </>
+  );
+});
 
 const useStyles = createThemedStyles((colors) => ({
   tile: { flex: 1, justifyContent: 'center', paddingVertical: SPACING.xs, borderWidth: 1.5 },

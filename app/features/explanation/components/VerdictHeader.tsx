@@ -8,6 +8,7 @@ import { SegmentedControl } from '../../../../components/ui/SegmentedControl';
 import { Text } from '../../../../components/ui/Text';
 import type { Question } from '../../../../domain/questions';
 import { useAccessibility } from '../../../../hooks/useAccessibility';
+import { useIsFirstFrameDrawn } from '../../../../hooks/useIsFirstFrameDrawn';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../theme/tokens';
 import { PICTURE_MODES, type PictureMode } from '../pictureLayout';
 
@@ -48,9 +49,7 @@ export function VerdictHeader({
     <Row wrap gap={SPACING.xs}>
       <View style={nameWidth < MIN_NAME_WIDTH ? styles.titlesAbove : styles.titlesBeside}>
         <Row gap={SPACING.xs}>
-          <AnimatedView animation={POP_ANIMATION}>
-            <Icon isInline name={isCorrect ? 'check-circle' : 'cancel'} size={16} color={verdict} />
-          </AnimatedView>
+          <VerdictIcon verdict={verdict} />
           <Text grow variant="label" weight="semibold" color={verdict}>
             {t(`explanation.${verdict}`)}
           </Text>
@@ -74,7 +73,25 @@ export function VerdictHeader({
   );
 }
 
+/** The animation starts from transparent, so it can wait for the first frame at no visual cost. */
+function VerdictIcon({ verdict }: { verdict: 'correct' | 'incorrect' }): ReactElement {
+  const icon = (
+    <Icon
+      isInline
+      name={verdict === 'correct' ? 'check-circle' : 'cancel'}
+      size={16}
+      color={verdict}
+    />
+  );
+  return useIsFirstFrameDrawn() ? (
+    <AnimatedView animation={POP_ANIMATION}>{icon}</AnimatedView>
+  ) : (
+    <View style={styles.transparent}>{icon}</View>
+  );
+}
+
 const styles = StyleSheet.create({
   titlesBeside: { flex: 1 },
+  transparent: { opacity: 0 },
   titlesAbove: { width: '100%' },
 });

@@ -55,12 +55,12 @@ export function QuizLayout({
   const [firstPanelKey] = useState(panelKey);
   const isHeaderInScroller = !isLandscape && !hasFixedBars;
 
-  const scrollToPanel = useEffectEvent(() =>
-    scrollRef.current?.scrollTo({
-      y: isHeaderInScroller ? headerHeight + GAP : 0,
-      animated: !isReduceMotionEnabled,
-    }),
-  );
+  const scrollOffset = useRef(0);
+  const scrollToPanel = useEffectEvent(() => {
+    const y = isHeaderInScroller ? headerHeight + GAP : 0;
+    if (y !== scrollOffset.current)
+      scrollRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
+  });
   useEffect(() => {
     if (panelKey !== firstPanelKey) scrollToPanel();
   }, [panelKey, firstPanelKey]);
@@ -79,6 +79,8 @@ export function QuizLayout({
       <ScrollView
         ref={scrollRef}
         onLayout={measureViewport}
+        onScroll={(event) => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
         alwaysBounceVertical={false}
         style={[styles.scroller, scrollerStyle]}
         contentContainerStyle={styles.scrollContent}
