@@ -55,12 +55,12 @@ export function QuizLayout({
   const [firstPanelKey] = useState(panelKey);
   const isHeaderInScroller = !isLandscape && !hasFixedBars;
 
-  const scrollOffset = useRef(0);
-  const scrollToPanel = useEffectEvent(() => {
-    const y = isHeaderInScroller ? headerHeight + GAP : 0;
-    if (y !== scrollOffset.current)
-      scrollRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
-  });
+  const scrollToPanel = useEffectEvent(() =>
+    scrollRef.current?.scrollTo({
+      y: isHeaderInScroller ? headerHeight + GAP : 0,
+      animated: !isReduceMotionEnabled,
+    }),
+  );
   useEffect(() => {
     if (panelKey !== firstPanelKey) scrollToPanel();
   }, [panelKey, firstPanelKey]);
@@ -79,8 +79,6 @@ export function QuizLayout({
       <ScrollView
         ref={scrollRef}
         onLayout={measureViewport}
-        onScroll={(event) => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
-        scrollEventThrottle={16}
         alwaysBounceVertical={false}
         style={[styles.scroller, scrollerStyle]}
         contentContainerStyle={styles.scrollContent}
